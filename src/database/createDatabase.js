@@ -1,0 +1,98 @@
+import { createSerialQueue } from '../utils/async';
+import { migrateDatabase } from './migrations';
+
+/**
+ * @typedef {object} DatabaseDriver
+ * @property {() => Promise<object>} openConnection Resolves with an expo-sqlite connection, of
+ *   which execAsync, runAsync, getAllAsync, getFirstAsync, isInTransactionAsync and closeAsync are
+ *   used.
+ * @property {(suffix: string) => Promise<void>} renameFiles Appends `suffix` to the name of the
+ *   closed database file, and moves its WAL files with it.
+ */
+
+/** The statement runner that repositories take as their first argument. */
+function createExecutor(withConnection) {
+  return {
+    execute: sql => withConnection(connection => connection.execAsync(sql)),
+    run: (sql, parameters = []) =>
+      withConnection(connection => connection.runAsync(sql, parameters)),
+    getAll: (sql, parameters = []) =>
+      withConnection(connection => connection.getAllAsync(sql, parameters)),
+    getFirst: (sql, parameters = []) =>
+      withConnection(connection => connection.getFirstAsync(sql, parameters)),
+  };
+}
+
+async function runInTransaction(connection, task) {
+  await connection.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await task(createExecutor(statement => statement(connection)));
+    await connection.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // SQLite rolls back by itself on a full disk, and a second ROLLBACK would hide that error.
+    if (await connection.isInTransactionAsync()) {
+      await connection.execAsync('ROLLBACK');
+    }
+    throw error;
+  }
+}
+
+async function openMigratedConnection(driver) {
+  const connection = await driver.openConnection();
+  try {
+    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL');
+    const { user_version: currentVersion } = await connection.getFirstAsync(
+      'PRAGMA user_version',
+      [],
+    );
+    await migrateDatabase(currentVersion, task => runInTransaction(connection, task));
+    // This writes to the file, so it follows the version check in migrateDatabase.
+    await connection.execAsync('PRAGMA journal_mode = WAL');
+    return connection;
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+}
+
+/**
+ * Returns the app's single connection behind one queue, which reads use too. Inside
+ * `runTransaction`, use only the `transaction` argument and await no device call.
+ *
+ * @param {DatabaseDriver} driver
+ */
+export function createDatabase(driver) {
+  const enqueue = createSerialQueue();
+  let connection = null;
+
+  function withConnection(task) {
+    return enqueue(() => {
+      if (!connection) {
+        throw new Error('The database connection is not open; call database.open() first');
+      }
+      return task(connection);
+    });
+  }
+
+  async function closeConnection() {
+    await connection?.closeAsync();
+    connection = null;
+  }
+
+  return {
+    ...createExecutor(withConnection),
+    runTransaction: task => withConnection(() => runInTransaction(connection, task)),
+    open: () =>
+      enqueue(async () => {
+        connection ??= await openMigratedConnection(driver);
+      }),
+    close: () => enqueue(closeConnection),
+    /** Closes the database and keeps its file under another name. The next open() starts empty. */
+    renameFiles: suffix =>
+      enqueue(async () => {
+        await closeConnection();
+        await driver.renameFiles(suffix);
+      }),
+  };
+}

@@ -1,0 +1,10 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_PHONE_LENGTH = 80;
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_ADDRESS_LENGTH = 500;
+export const MAX_LONG_TEXT_LENGTH = 20_000;
+export const MAX_CAPTION_LENGTH = 500;
+export const MAX_CHECKLIST_ITEM_COUNT = 100;
+export const MAX_CHECKLIST_LABEL_LENGTH = 200;
+export const MAX_INTERVAL_DAYS = 3650;
+export const MAX_PHOTOS_PER_NOTE = 20;
