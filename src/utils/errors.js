@@ -11,12 +11,16 @@ export class AppError extends Error {
   }
 }
 
+export function isDiskFullError(error) {
+  return DISK_FULL_PATTERN.test(`${error.code} ${error.message}`);
+}
+
 /** Returns the text to show for a thrown or serialized `error`. */
 export function getUserMessage(error) {
   if (error.userMessage) {
     return error.userMessage;
   }
-  if (DISK_FULL_PATTERN.test(`${error.code} ${error.message}`)) {
+  if (isDiskFullError(error)) {
     return 'Your phone is out of storage. Free up some space, then try again.';
   }
   return 'Something went wrong. Please try again.';

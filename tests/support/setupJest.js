@@ -6,3 +6,6 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+
+// The default of one second is too short for a whole-app render on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });

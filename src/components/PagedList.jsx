@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { CARD_GAP, GUTTER } from '../theme/metrics';
+import { ErrorNotice } from './ErrorNotice';
+import { QueryFallback } from './QueryFallback';
+
+const DISABLED = { disabled: true };
+
+const getItemId = item => item.id;
+
+function CardGap() {
+  return <View style={styles.gap} />;
+}
+
+/**
+ * A FlashList over the RTK infinite query `query`, with its loading, error and empty states.
+ * `data` defaults to the rows of the loaded pages. Other props go to FlashList.
+ */
+export function PagedList({ query, data, emptyState, bottomPadding = GUTTER, ...listProps }) {
+  const items = data ?? query.data?.pages.flat() ?? [];
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <>
+      {query.data && (
+        <ErrorNotice
+          error={query.error}
+          action={{ label: 'Try again', onPress: query.refetch }}
+          style={styles.error}
+        />
+      )}
+      <FlashList
+        data={items}
+        keyExtractor={getItemId}
+        ItemSeparatorComponent={CardGap}
+        ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // The default anchors on the first visible row, which hides a row inserted above it.
+        maintainVisibleContentPosition={DISABLED}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomPadding }}
+        {...listProps}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: CARD_GAP },
+  error: { marginHorizontal: GUTTER, marginBottom: CARD_GAP },
+});

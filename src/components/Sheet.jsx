@@ -1,0 +1,92 @@
+import { Portal } from '@gorhom/portal';
+import { useEffect } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../hooks/useAndroidBack';
+import { createStylesHook } from '../theme/createStylesHook';
+import { CARD_GAP, GUTTER } from '../theme/metrics';
+import { AppText } from './AppText';
+import { useSheetRegistration } from './SheetHost';
+
+const ANIMATION_DURATION_MS = 200;
+
+/**
+ * A bottom sheet, open while mounted. Tapping outside and Android back call `onClose`; without it
+ * the sheet cannot be dismissed. `children` render outside the navigator, so they cannot call
+ * useNavigation, and a text input among them must keep its value in its own component's state.
+ */
+export function Sheet({ title, subtitle, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useSheetRegistration();
+  useAndroidBack(true, () => onClose?.());
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <View style={StyleSheet.absoluteFill}>
+        <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)} style={styles.scrim}>
+          {onClose && (
+            <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />
+          )}
+        </Animated.View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.frame, { paddingTop: insets.top + GUTTER }]}
+        >
+          <Animated.View
+            role="dialog"
+            aria-label={title}
+            entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
+            style={styles.sheet}
+          >
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+            >
+              <View>
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+                {subtitle ? (
+                  <AppText variant="detail" color="textMuted">
+                    {subtitle}
+                  </AppText>
+                ) : null}
+              </View>
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, surface }) => ({
+  fill: { flex: 1 },
+  scrim: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.scrim,
+  },
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    ...surface,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderBottomWidth: 0,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: colors.background,
+  },
+  content: { gap: CARD_GAP, paddingHorizontal: GUTTER, paddingTop: 24 },
+}));

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { GUTTER } from '../theme/metrics';
+import { AppText } from './AppText';
+
+export function TabHeader({ title, subtitle }) {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="detail" color="textMuted">
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 8 },
+});

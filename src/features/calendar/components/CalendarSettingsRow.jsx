@@ -1,0 +1,3 @@
+export function CalendarSettingsRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ServiceHistoryList({ header }) {
+  return header;
+}

@@ -1,0 +1,3 @@
+export function SquareLinkBadge() {
+  return null;
+}

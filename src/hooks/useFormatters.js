@@ -1,0 +1,10 @@
+import { useMemo } from 'react';
+import { createFormatters } from '../utils/formatters';
+import { useServices } from './useServices';
+import { useToday } from './useToday';
+
+export function useFormatters() {
+  const { locale } = useServices();
+  const today = useToday();
+  return useMemo(() => createFormatters(locale, today), [locale, today]);
+}
