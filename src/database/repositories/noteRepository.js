@@ -1,5 +1,8 @@
 import { normalizeSearchText } from '../../utils/text';
-import { insertRows, updateRow, upsertRows } from '../statements';
+import { getPageParameters, insertRows, updateRow, upsertRows } from '../statements';
+
+const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC, serviceNote.id DESC';
+const EXCERPT_LENGTH = 200;
 
 export const NOTE_COLUMNS = `id, customerId, serviceTypeId, date, body, checklist, nextDueDate,
   addToCalendar, calendarEventId, calendarSync, imported, createdAt, updatedAt`;
@@ -50,6 +53,35 @@ export async function updateNoteDueDate(database, id, { nextDueDate, updatedAt }
 export async function getNote(database, id) {
   const row = await database.getFirst(`SELECT ${NOTE_COLUMNS} FROM serviceNote WHERE id = ?`, [id]);
   return row && parseNoteRow(row);
+}
+
+/** Returns one page of a customer's notes, newest first, with what a history row shows. */
+export async function listHistoryPage(database, customerId, pageIndex) {
+  const rows = await database.getAll(
+    `SELECT id, date, imported, checklist, substr(body, 1, ${EXCERPT_LENGTH}) AS excerpt,
+       (SELECT name FROM serviceType WHERE id = serviceNote.serviceTypeId) AS serviceName,
+       (SELECT count(*) FROM photo WHERE noteId = serviceNote.id) AS photoCount,
+       (SELECT fileName FROM photo WHERE noteId = serviceNote.id ORDER BY position LIMIT 1)
+         AS thumbnailFileName
+     FROM serviceNote WHERE customerId = ? ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
+    [customerId, ...getPageParameters(pageIndex)],
+  );
+  return rows.map(row => ({
+    ...row,
+    checklist: JSON.parse(row.checklist),
+    imported: Boolean(row.imported),
+  }));
+}
+
+/** Returns the id of the unarchived service type that the customer had last, or null. */
+export async function getLastServiceTypeId(database, customerId) {
+  const row = await database.getFirst(
+    `SELECT serviceTypeId FROM serviceNote
+     CROSS JOIN serviceType ON serviceType.id = serviceNote.serviceTypeId
+     WHERE customerId = ? AND NOT archived ${NEWEST_FIRST} LIMIT 1`,
+    [customerId],
+  );
+  return row?.serviceTypeId ?? null;
 }
 
 /** Returns `{ noteCount, photoCount, firstNoteDate }` for one customer. */

@@ -47,7 +47,7 @@ CREATE TABLE noteDraft (
   noteId TEXT PRIMARY KEY NOT NULL,
   customerId TEXT NOT NULL REFERENCES customer (id) ON DELETE CASCADE,
   savedNoteId TEXT REFERENCES serviceNote (id) ON DELETE CASCADE, -- NULL for a new note.
-  content TEXT NOT NULL, -- JSON of the editor's values.
+  content TEXT NOT NULL, -- JSON of { fields, photoChanges }.
   updatedAt TEXT NOT NULL
 );
 `;
