@@ -8,7 +8,7 @@ export function EmptyState({ icon, tone, title, message, children }) {
   const isCompact = useIsCompactLayout();
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
-      <IconTile icon={icon} tone={tone} size={isCompact ? 64 : 104} />
+      {icon && <IconTile icon={icon} tone={tone} size={isCompact ? 64 : 104} />}
       <AppText role="heading" variant="heading" style={[styles.text, styles.title]}>
         {title}
       </AppText>

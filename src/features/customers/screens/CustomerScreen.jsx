@@ -1,0 +1,92 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { QueryFallback } from '../../../components/QueryFallback';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useGetCustomerQuery } from '../../../store/customerApi';
+import { CARD_GAP } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { CalendarSyncNotice } from '../../calendar/components/CalendarSyncNotice';
+import { CustomerDueList } from '../../due/components/CustomerDueList';
+import { ServiceHistoryList } from '../../notes/components/ServiceHistoryList';
+import { TransactionsSection } from '../../square/components/TransactionsSection';
+import { usePaymentRefresh } from '../../square/hooks/usePaymentRefresh';
+import { ContactActions } from '../components/ContactActions';
+import { ContactDetails } from '../components/ContactDetails';
+import { CustomerTitle } from '../components/CustomerTitle';
+import { DeleteCustomerSheet } from '../components/DeleteCustomerSheet';
+
+/** The customer card. Route param: `customerId`. */
+export function CustomerScreen({ navigation, route }) {
+  const { customerId } = route.params;
+  const { colors } = useTheme();
+  const customerQuery = useGetCustomerQuery(customerId);
+  const customer = customerQuery.currentData;
+  const paymentRefresh = usePaymentRefresh(customer ?? undefined);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+
+  if (!customer) {
+    return (
+      <Screen header={<ScreenHeader />}>
+        <QueryFallback query={customerQuery} />
+      </Screen>
+    );
+  }
+
+  const header = (
+    <ScreenHeader>
+      <IconButton
+        icon={Pencil}
+        label="Edit customer"
+        onPress={() => navigation.navigate('CustomerForm', { customerId })}
+      />
+      <IconButton icon={Trash} label="Delete customer" onPress={() => setIsDeleteSheetOpen(true)} />
+    </ScreenHeader>
+  );
+  const footer = (
+    <Button
+      icon={Plus}
+      label="New service note"
+      onPress={() => navigation.navigate('NoteEditor', { customerId })}
+    />
+  );
+  const summary = (
+    <View style={styles.summary}>
+      <CustomerTitle customer={customer} />
+      <ContactActions customer={customer} />
+      <ContactDetails customer={customer} />
+      <CalendarSyncNotice customerId={customerId} />
+      <CustomerDueList customerId={customerId} />
+      <TransactionsSection customer={customer} />
+    </View>
+  );
+  const refreshControl = paymentRefresh ? (
+    <RefreshControl
+      refreshing={paymentRefresh.isRefreshing}
+      onRefresh={paymentRefresh.refresh}
+      tintColor={colors.accent}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.surface}
+    />
+  ) : undefined;
+
+  return (
+    <Screen hasOwnScroll header={header} footer={footer}>
+      <ServiceHistoryList
+        customerId={customerId}
+        header={summary}
+        refreshControl={refreshControl}
+      />
+      {isDeleteSheetOpen && (
+        <DeleteCustomerSheet customer={customer} onClose={() => setIsDeleteSheetOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: CARD_GAP } });
