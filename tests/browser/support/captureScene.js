@@ -1,0 +1,47 @@
+// Marks the status bar and the home indicator, so that content under them is visible as a fault.
+const SYSTEM_BARS_CSS = `
+  body::before, body::after {
+    position: fixed; z-index: 9999; mix-blend-mode: difference; pointer-events: none;
+  }
+  body::before {
+    content: '9:41'; top: 0; left: 30px; color: white;
+    font: 600 15px/env(safe-area-inset-top) Roboto, sans-serif;
+  }
+  body::after {
+    content: ''; bottom: 8px; left: calc(50% - 67px); width: 134px;
+    height: min(5px, env(safe-area-inset-bottom)); border-radius: 3px; background: white;
+  }`;
+
+const QUIET_PERIOD_MS = 300;
+const SETTLE_TIMEOUT_MS = 3000;
+
+/** Runs in the page. Resolves when the DOM has stopped changing, or at the timeout. */
+function waitForQuietDom({ quietPeriodMs, timeoutMs }) {
+  return new Promise(resolve => {
+    let timer = setTimeout(resolve, quietPeriodMs);
+    new MutationObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, quietPeriodMs);
+    }).observe(document.body, { attributes: true, childList: true, subtree: true });
+    setTimeout(resolve, timeoutMs);
+  });
+}
+
+/** Writes the screenshot, also when `scene.run` fails, and returns the scene's problems. */
+export async function captureScene(session, scene, { variantName, imagePath }) {
+  const { page, helpers, listProblems } = await session.openPreview({ ...scene, variantName });
+  const runProblems = [];
+  try {
+    await scene.run?.(page, helpers);
+  } catch (error) {
+    runProblems.push(error.message);
+  }
+  await page.evaluate(waitForQuietDom, {
+    quietPeriodMs: QUIET_PERIOD_MS,
+    timeoutMs: SETTLE_TIMEOUT_MS,
+  });
+  await page.screenshot({ path: imagePath, style: SYSTEM_BARS_CSS });
+  const problems = [...runProblems, ...(await listProblems())];
+  await page.close();
+  return problems;
+}
