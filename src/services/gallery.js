@@ -1,0 +1,53 @@
+import { parseISO } from 'date-fns/parseISO';
+import { Platform } from 'react-native';
+import { launchImageLibrary } from 'react-native-image-picker';
+
+/**
+ * @typedef {object} Gallery
+ * @property {(options: {limit: number}) => Promise<{uri: string, takenAt?: string}[]>} pickImages
+ *   Opens the system photo picker, which needs no permission. Resolves with temporary copies that
+ *   the caller deletes, or with [] on cancel. Older Android versions ignore `limit`. `takenAt` is
+ *   an ISO timestamp, present only on Android and only for an image with an EXIF date.
+ */
+
+const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
+
+function listAndroidCopyUris(files) {
+  return files
+    .listNames(files.cacheDirectoryUri)
+    .filter(name => name.startsWith(ANDROID_COPY_PREFIX))
+    .map(name => files.joinPath(files.cacheDirectoryUri, name));
+}
+
+async function launchPicker(options) {
+  const response = await launchImageLibrary({ mediaType: 'photo', ...options });
+  if (response.errorCode) {
+    throw new Error(
+      `launchImageLibrary failed with errorCode ${response.errorCode}: ${response.errorMessage}`,
+    );
+  }
+  return (response.assets ?? []).map(({ uri, timestamp }) =>
+    timestamp ? { uri, takenAt: parseISO(timestamp).toISOString() } : { uri },
+  );
+}
+
+/** @returns {Gallery} */
+export function createGallery(files) {
+  if (Platform.OS === 'ios') {
+    // includeExtra would add the date, but makes iOS ask for access to the whole photo library.
+    return { pickImages: ({ limit }) => launchPicker({ selectionLimit: limit }) };
+  }
+
+  let isFirstPick = true;
+  return {
+    async pickImages({ limit }) {
+      // On Android the library leaves a second full-size copy of each image in the cache. Before
+      // the first pick of a launch, no copy is in use.
+      if (isFirstPick) {
+        isFirstPick = false;
+        listAndroidCopyUris(files).forEach(uri => files.deleteFile(uri));
+      }
+      return launchPicker({ selectionLimit: limit, includeExtra: true });
+    },
+  };
+}
