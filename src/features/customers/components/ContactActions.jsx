@@ -44,11 +44,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   action: {
     flexGrow: 1,
-    minWidth: '21%',
+    flexBasis: '21%',
     alignItems: 'center',
     gap: 4,
     paddingHorizontal: 4,
     paddingVertical: 11,
   },
-  halfWidth: { minWidth: '45%' },
+  halfWidth: { flexBasis: '45%' },
 });

@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   card: { gap: 8 },
   row: { flexDirection: 'row', gap: 12 },
   icon: { paddingTop: 3 },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });
