@@ -1,1 +1,3 @@
-export const BACKUP_ROUTES = [];
+import { BackupScreen } from './screens/BackupScreen';
+
+export const BACKUP_ROUTES = [{ name: 'Backup', component: BackupScreen }];

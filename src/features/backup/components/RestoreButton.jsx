@@ -1,3 +1,65 @@
-export function RestoreButton() {
-  return null;
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { useRestoreFlow } from '../hooks/useRestoreFlow';
+import { ConfirmRestoreSheet } from './ConfirmRestoreSheet';
+import { MissingPhotosSheet } from './MissingPhotosSheet';
+import { ProgressSheet } from './ProgressSheet';
+
+const RESTORE_LABELS_BY_STAGE = {
+  photos: 'Copying photos',
+  customers: 'Preparing customers',
+  notes: 'Preparing service notes',
+  photoRows: 'Preparing captions',
+  commit: 'Saving your records',
+};
+
+/** The whole restore, with its sheets. It works without a navigator and without a profile. */
+export function RestoreButton({ variant = 'secondary', isDatabaseDamaged = false }) {
+  const { step, startRestore, cancelRestore, dismissError } = useRestoreFlow(isDatabaseDamaged);
+  const { name: stepName, ...stepProps } = step ?? {};
+  const stage = step?.progress?.stage;
+  return (
+    <>
+      <Button
+        label="Restore from a backup"
+        variant={variant}
+        isBusy={stepName === 'pick'}
+        onPress={startRestore}
+      />
+      {stepName === 'inspect' && (
+        <ProgressSheet
+          {...stepProps}
+          title="Opening the backup"
+          label="Checking records"
+          onCancel={cancelRestore}
+        />
+      )}
+      {stepName === 'confirm' && <ConfirmRestoreSheet {...stepProps} onCancel={cancelRestore} />}
+      {stepName === 'restore' && (
+        <ProgressSheet
+          {...stepProps}
+          title="Restoring"
+          label={RESTORE_LABELS_BY_STAGE[stage] ?? 'Getting ready'}
+          onCancel={stage === 'commit' ? undefined : cancelRestore}
+        />
+      )}
+      {stepName === 'confirmMissingPhotos' && (
+        <MissingPhotosSheet {...stepProps} onCancel={cancelRestore} />
+      )}
+      {stepName === 'error' && (
+        <ConfirmSheet
+          title="Couldn’t restore"
+          subtitle="Nothing on this phone was replaced."
+          confirmLabel="Choose a file"
+          confirmVariant="primary"
+          cancelLabel="Close"
+          onConfirm={startRestore}
+          onCancel={dismissError}
+        >
+          <ErrorNotice error={step.error} />
+        </ConfirmSheet>
+      )}
+    </>
+  );
 }

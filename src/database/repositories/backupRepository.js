@@ -1,0 +1,54 @@
+import { insertCustomerRows, listAllCustomers } from './customerRepository';
+import { insertNoteRows, NOTE_COLUMNS, parseNoteRow } from './noteRepository';
+import { insertPhotoRows, PHOTO_COLUMNS } from './photoRepository';
+import { getProfile, updateProfile } from './profileRepository';
+import { listServiceTypes, upsertServiceTypes } from './serviceTypeRepository';
+import { listSquareBackupRecords, replaceSquareBackupRecords } from './squareBackupRepository';
+
+// Each customer's latest note comes first, so that a restore writes each Due entry once.
+async function listAllNotes(database) {
+  const rows = await database.getAll(
+    `SELECT ${NOTE_COLUMNS} FROM serviceNote
+     ORDER BY customerId DESC, date DESC, createdAt DESC, id DESC`,
+  );
+  return rows.map(({ calendarEventId, calendarSync, ...row }) => parseNoteRow(row));
+}
+
+/** Returns everything that the user owns, without derived columns and this phone's state. */
+export async function listBackupRecords(transaction) {
+  const { calendarId, ...profile } = await getProfile(transaction);
+  return {
+    profile,
+    serviceTypes: await listServiceTypes(transaction),
+    customers: await listAllCustomers(transaction),
+    notes: await listAllNotes(transaction),
+    photos: await transaction.getAll(
+      `SELECT ${PHOTO_COLUMNS} FROM photo ORDER BY noteId, position`,
+    ),
+    ...(await listSquareBackupRecords(transaction)),
+  };
+}
+
+/** `customerRows`, `noteRows` and `photoRows` come from their repositories' row builders. */
+export async function replaceBackupRecords(
+  transaction,
+  { profile, serviceTypes, customerRows, noteRows, photoRows, squareSkips, squareAliases },
+) {
+  // The cascade deletes notes, photos and drafts without refreshing Due entries note by note.
+  await transaction.execute('DELETE FROM customer; DELETE FROM serviceType');
+  await updateProfile(transaction, profile);
+  await upsertServiceTypes(transaction, serviceTypes);
+  await insertCustomerRows(transaction, customerRows);
+  await insertNoteRows(transaction, noteRows);
+  await insertPhotoRows(transaction, photoRows);
+  await replaceSquareBackupRecords(transaction, { squareSkips, squareAliases });
+}
+
+export function countRecords(database) {
+  return database.getFirst(
+    `SELECT (SELECT count(*) FROM customer) AS customerCount,
+       (SELECT count(*) FROM serviceNote) AS noteCount,
+       (SELECT count(*) FROM photo) AS photoCount,
+       (SELECT count(*) FROM noteDraft) AS draftCount`,
+  );
+}

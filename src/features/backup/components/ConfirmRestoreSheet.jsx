@@ -1,0 +1,35 @@
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { Notice } from '../../../components/Notice';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { formatIsoDate } from '../../../utils/dates';
+import { formatByteSize } from '../utils/formatByteSize';
+import { CountComparison } from './CountComparison';
+
+const FULL_DATE = { year: 'numeric', month: 'long', day: 'numeric' };
+
+function formatWarning(phoneCounts, formatCount) {
+  if (!phoneCounts) {
+    return 'This replaces the records that Vanbook couldn’t open. The damaged file and its photos stay on this phone.';
+  }
+  const { draftCount } = phoneCounts;
+  const drafts = draftCount > 0 ? `, including ${formatCount(draftCount, 'unsaved draft')}` : '';
+  return `This replaces everything now in Vanbook${drafts}. If anything goes wrong, your current records stay as they are.`;
+}
+
+export function ConfirmRestoreSheet({ backup, phoneCounts, onConfirm, onCancel }) {
+  const { formatCount, formatDateParts, formatNumber } = useFormatters();
+  const createdDate = formatDateParts(formatIsoDate(new Date(backup.createdAt)), FULL_DATE);
+  return (
+    <ConfirmSheet
+      title="Restore this backup?"
+      subtitle={`Made ${createdDate} · ${formatByteSize(backup.byteSize, formatNumber)}`}
+      confirmLabel="Replace and restore"
+      confirmVariant={phoneCounts?.customerCount === 0 ? 'primary' : 'danger'}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    >
+      <CountComparison backupCounts={backup.counts} phoneCounts={phoneCounts} />
+      <Notice tone="warning" message={formatWarning(phoneCounts, formatCount)} />
+    </ConfirmSheet>
+  );
+}

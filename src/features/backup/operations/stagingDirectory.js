@@ -1,0 +1,42 @@
+import {
+  deletePhotoDirectoryRow,
+  insertStagingPhotoDirectory,
+  listUnusedPhotoDirectoryNames,
+} from '../../../database/repositories/photoDirectoryRepository';
+import { createSerialQueue } from '../../../utils/async';
+
+// A clean-up waits here for a running restore, whose staging directory it would otherwise delete.
+const enqueue = createSerialQueue();
+
+async function deleteUnusedDirectories({ database, files }) {
+  try {
+    for (const name of await listUnusedPhotoDirectoryNames(database)) {
+      files.deleteDirectory(files.joinPath(files.documentDirectoryUri, name));
+      await deletePhotoDirectoryRow(database, name);
+    }
+  } catch {
+    // The row outlives the directory, so the next launch retries. No record depends on either.
+  }
+}
+
+/** Deletes the directories that the database records as staging or superseded. Never rejects. */
+export function deleteUnusedPhotoDirectories(services) {
+  return enqueue(() => deleteUnusedDirectories(services));
+}
+
+/**
+ * Records a new staging directory and resolves with `task({ name, uri })`. Afterwards it deletes
+ * whichever directory is not current: the old one if `task` committed a switch, else the new one.
+ */
+export function runWithStagingDirectory(services, task) {
+  const { database, files, generateId } = services;
+  return enqueue(async () => {
+    const name = `photos-${generateId()}`;
+    await insertStagingPhotoDirectory(database, name);
+    try {
+      return await task({ name, uri: files.joinPath(files.documentDirectoryUri, name) });
+    } finally {
+      await deleteUnusedDirectories(services);
+    }
+  });
+}

@@ -1,0 +1,31 @@
+import { AppError } from '../../../utils/errors';
+
+const USER_MESSAGES = {
+  NOT_A_BACKUP:
+    'This file isn’t a Vanbook backup. Look for a zip file whose name starts with “vanbook-backup”.',
+  BACKUP_TRUNCATED:
+    'This backup is incomplete. It may not have finished copying. Download or copy it again.',
+  BACKUP_CORRUPT: 'This backup is damaged and can’t be read. Try another copy or an older backup.',
+  BACKUP_UNSUPPORTED:
+    'This zip file has a password or a kind of compression that Vanbook can’t open. Use the original backup.',
+  BACKUP_TOO_NEW: 'This backup was made by a newer Vanbook. Update the app, then try again.',
+  BACKUP_INVALID_RECORD:
+    'Some records in this backup aren’t valid. Try another copy or an older backup.',
+  BACKUP_DANGLING_ID:
+    'Some records in this backup belong to a customer, job or service type that isn’t in it. Try another backup.',
+  BACKUP_TOO_LARGE:
+    'This backup is too large. Vanbook handles up to 500,000 files, 200 MB of records and 50 MB a photo.',
+  EXPORT_UNREADABLE: 'The backup file wasn’t written correctly. Please try again.',
+};
+
+/** `code` is a key of USER_MESSAGES. */
+export function createBackupError(code, message, cause) {
+  return new AppError(message, { code, userMessage: USER_MESSAGES[code], cause });
+}
+
+/** Throws BACKUP_TOO_LARGE when `value`, described by `valueName`, exceeds `limit`. */
+export function assertWithinLimit(valueName, value, limit) {
+  if (value > limit) {
+    throw createBackupError('BACKUP_TOO_LARGE', `${valueName} ${value} exceeds limit ${limit}`);
+  }
+}
