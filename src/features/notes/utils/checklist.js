@@ -3,6 +3,10 @@ export function copyChecklist(serviceType) {
   return (serviceType?.checklist ?? []).map(label => ({ label, done: false }));
 }
 
+export function describeChecklistProgress(checklist) {
+  return `${countDoneItems(checklist)} of ${checklist.length} done`;
+}
+
 export function countDoneItems(checklist) {
   return checklist.filter(item => item.done).length;
 }

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import { Notice } from '../../../components/Notice';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useListDraftsQuery } from '../api/draftsApi';
+
+/** In an untouched new note, offers the customer's latest unfinished note in its place. */
+export function OtherDraftNotice({ customerId }) {
+  const navigation = useNavigation();
+  const { formatTimestamp } = useFormatters();
+  const { data: drafts } = useListDraftsQuery();
+  const draft = drafts?.find(other => other.isNewNote && other.customerId === customerId);
+  if (!draft) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon={FilePen}
+      message={`You have an unfinished note for this customer from ${formatTimestamp(draft.updatedAt)}.`}
+      action={{
+        label: 'Resume that note',
+        onPress: () => navigation.setParams({ noteId: draft.noteId }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useToast } from '../../../hooks/useToast';
+import { describePhotoFailures } from '../../photos/utils/photoFailures';
+import { useSaveServiceNoteMutation } from '../api/notesApi';
+import { resolveNoteValues } from '../utils/noteValues';
+
+/**
+ * Returns `{ saveNote, isSaving, saveError }`. `saveNote()` waits for pending photos, saves the
+ * session's draft and opens the customer's card. `context` is that of resolveNoteValues.
+ */
+export function useSaveNote({ session, context, leaveGuard }) {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [saveServiceNote] = useSaveServiceNoteMutation();
+  const [isSaving, setIsSaving] = useState(false);
+  const [saveError, setSaveError] = useState(null);
+
+  function saveDraftAsNote({ noteId, customerId, fields, photoChanges }) {
+    const { defaultDueDate, ...values } = resolveNoteValues(fields, context);
+    return saveServiceNote({ id: noteId, customerId, ...values, photoChanges }).unwrap();
+  }
+
+  async function saveNote() {
+    Keyboard.dismiss();
+    setIsSaving(true);
+    setSaveError(null);
+    // A photo that fails from here on has not been reported in the editor.
+    session.clearPhotoErrors();
+    await session.waitForPhotos();
+    try {
+      await session.close(saveDraftAsNote);
+    } catch (error) {
+      setSaveError(error);
+      setIsSaving(false);
+      return;
+    }
+
+    const { draft, photoErrors } = session.getState();
+    if (photoErrors.length > 0) {
+      toast.showWarning(`Note saved, but ${describePhotoFailures(photoErrors)}`);
+    } else {
+      toast.showSuccess('Note saved');
+    }
+    leaveGuard.allowLeave();
+    // Without a card in the stack, popTo replaces the editor with one.
+    navigation.popTo('Customer', { customerId: draft.customerId });
+  }
+
+  return { saveNote, isSaving, saveError };
+}

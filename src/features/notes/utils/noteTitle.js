@@ -1,0 +1,4 @@
+/** `serviceName` is absent for a note without a service type. */
+export function getNoteTitle(serviceName) {
+  return serviceName ?? 'Service';
+}

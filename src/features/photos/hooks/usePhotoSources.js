@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useServices } from '../../../hooks/useServices';
+import { MAX_PHOTOS_PER_NOTE } from '../../../utils/limits';
+import { PHOTO_LIMIT_MESSAGE } from '../utils/photoLimit';
+
+const CAMERA_DENIED_MESSAGE = 'Camera access is off. Turn it on in Settings, or use the gallery.';
+const CAMERA_FAILED_MESSAGE = 'The camera couldn’t start. Try again, or use the gallery.';
+const GALLERY_FAILED_MESSAGE = 'The gallery couldn’t open. Try again, or use the camera.';
+
+/**
+ * Opens the camera or the gallery for a note that holds `photoCount` photos. `notice` is null, or
+ * the `{ message, action }` of a Notice that says why the last attempt fell short.
+ */
+export function usePhotoSources({ photoCount, onAdd }) {
+  const { camera, gallery, links } = useServices();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [notice, setNotice] = useState(null);
+  const remainingCount = MAX_PHOTOS_PER_NOTE - photoCount;
+
+  async function openSource(open, failureMessage) {
+    if (remainingCount <= 0) {
+      setNotice({ message: `${PHOTO_LIMIT_MESSAGE} Delete one to add another.` });
+      return;
+    }
+    setNotice(null);
+    try {
+      await open();
+    } catch (error) {
+      setNotice({ message: error.userMessage ?? failureMessage });
+    }
+  }
+
+  async function requestCamera() {
+    if (await camera.requestPermission()) {
+      setIsCameraOpen(true);
+    } else {
+      const action = { label: 'Open Settings', onPress: () => links.openSettings() };
+      setNotice({ message: CAMERA_DENIED_MESSAGE, action });
+    }
+  }
+
+  async function pickImages() {
+    const images = await gallery.pickImages({ limit: remainingCount });
+    // Older Android ignores the limit.
+    onAdd(images.slice(0, remainingCount));
+    if (images.length > remainingCount) {
+      setNotice({ message: `${PHOTO_LIMIT_MESSAGE} The rest weren’t added.` });
+    }
+  }
+
+  return {
+    isCameraOpen,
+    notice,
+    clearNotice: () => setNotice(null),
+    openCamera: () => openSource(requestCamera, CAMERA_FAILED_MESSAGE),
+    openGallery: () => openSource(pickImages, GALLERY_FAILED_MESSAGE),
+    closeCamera: () => setIsCameraOpen(false),
+    handleCameraError() {
+      setIsCameraOpen(false);
+      setNotice({ message: CAMERA_FAILED_MESSAGE });
+    },
+  };
+}
