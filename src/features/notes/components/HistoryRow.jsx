@@ -8,10 +8,10 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { FIELD_RADIUS } from '../../../theme/metrics';
+import { getServiceName } from '../../../utils/serviceName';
 import { joinPresent, splitWords } from '../../../utils/text';
 import { PhotoImage } from '../../photos/components/PhotoImage';
 import { describeChecklistProgress } from '../utils/checklist';
-import { getNoteTitle } from '../utils/noteTitle';
 import { ChecklistBadge } from './ChecklistBadge';
 
 /** `note` is a row of listHistoryPage. `onPress` receives its id. */
@@ -19,7 +19,7 @@ export const HistoryRow = memo(function HistoryRow({ note, onPress }) {
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
   const { formatCount, formatDate } = useFormatters();
-  const title = getNoteTitle(note.serviceName);
+  const title = getServiceName(note);
   const excerpt = splitWords(note.excerpt).join(' ');
   const details = [
     formatDate(note.date),

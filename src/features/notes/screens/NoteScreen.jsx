@@ -6,12 +6,12 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useToast } from '../../../hooks/useToast';
+import { getServiceName } from '../../../utils/serviceName';
 import { ShareReportButton } from '../../reports/components/ShareReportButton';
 import { useDeleteServiceNoteMutation, useGetNoteDetailsQuery } from '../api/notesApi';
 import { DeleteNoteSheet } from '../components/DeleteNoteSheet';
 import { NoteDetails } from '../components/NoteDetails';
 import { NoteFallbackScreen } from '../components/NoteFallbackScreen';
-import { getNoteTitle } from '../utils/noteTitle';
 
 /** Route param: `noteId`. */
 export function NoteScreen({ navigation, route }) {
@@ -27,7 +27,7 @@ export function NoteScreen({ navigation, route }) {
     return <NoteFallbackScreen query={query} />;
   }
 
-  const title = getNoteTitle(note.serviceName);
+  const title = getServiceName(note);
   const editNote = () => navigation.navigate('NoteEditor', { customerId: note.customerId, noteId });
 
   async function deleteNote() {

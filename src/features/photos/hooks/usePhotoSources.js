@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useServices } from '../../../hooks/useServices';
 import { MAX_PHOTOS_PER_NOTE } from '../../../utils/limits';
+import { deleteCachedImage } from '../operations/importPhoto';
 import { PHOTO_LIMIT_MESSAGE } from '../utils/photoLimit';
 
 const CAMERA_DENIED_MESSAGE = 'Camera access is off. Turn it on in Settings, or use the gallery.';
@@ -12,7 +13,8 @@ const GALLERY_FAILED_MESSAGE = 'The gallery couldn’t open. Try again, or use t
  * the `{ message, action }` of a Notice that says why the last attempt fell short.
  */
 export function usePhotoSources({ photoCount, onAdd }) {
-  const { camera, gallery, links } = useServices();
+  const services = useServices();
+  const { camera, gallery, links } = services;
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [notice, setNotice] = useState(null);
   const remainingCount = MAX_PHOTOS_PER_NOTE - photoCount;
@@ -25,8 +27,8 @@ export function usePhotoSources({ photoCount, onAdd }) {
     setNotice(null);
     try {
       await open();
-    } catch (error) {
-      setNotice({ message: error.userMessage ?? failureMessage });
+    } catch {
+      setNotice({ message: failureMessage });
     }
   }
 
@@ -44,6 +46,7 @@ export function usePhotoSources({ photoCount, onAdd }) {
     // Older Android ignores the limit.
     onAdd(images.slice(0, remainingCount));
     if (images.length > remainingCount) {
+      images.slice(remainingCount).forEach(image => deleteCachedImage(services, image.uri));
       setNotice({ message: `${PHOTO_LIMIT_MESSAGE} The rest weren’t added.` });
     }
   }

@@ -3,28 +3,42 @@ import { getPhotoDirectoryUri } from './photoDirectory';
 
 const COMPRESSION = { maxLongEdge: 1600, quality: 0.7 };
 
-/** Deletes only files in the app's cache, so that a picker's original is never at risk. */
-function deleteCachedFile(files, uri) {
+/** Deletes `uri` only when it is in the app's cache, so that an original is never at risk. */
+export function deleteCachedImage({ files }, uri) {
   if (uri.startsWith(files.cacheDirectoryUri)) {
     files.deleteFile(uri);
   }
 }
 
-/**
- * Compresses the camera or gallery image `source`, `{ uri, takenAt? }`, into the photo directory.
- * Returns the photo record, without noteId and position. No row is written.
- */
-export async function importPhoto(services, source) {
-  const { clock, files, generateId, imageCompressor } = services;
-  const takenAt = source.takenAt ?? clock.getNow().toISOString();
-  const compressed = await imageCompressor.compressImage(source.uri, COMPRESSION);
-  const checksums = await computePhotoChecksums(services, compressed.uri);
+async function storeCompressedImage(services, uri) {
+  const { files, generateId } = services;
   const id = generateId();
   const fileName = `${id}.jpg`;
+  const checksums = await computePhotoChecksums(services, uri);
   const directoryUri = await getPhotoDirectoryUri(services);
   files.createDirectory(directoryUri);
-  await files.moveFile(compressed.uri, files.joinPath(directoryUri, fileName));
-  deleteCachedFile(files, source.uri);
-  const { width, height } = compressed;
-  return { id, fileName, width, height, caption: null, takenAt, ...checksums };
+  await files.moveFile(uri, files.joinPath(directoryUri, fileName));
+  return { id, fileName, ...checksums };
+}
+
+/**
+ * Compresses the camera or gallery `image`, `{ uri, takenAt? }`, into the photo directory and
+ * deletes its temporary file. Returns the photo record without noteId and position, and writes no
+ * row.
+ */
+export async function importPhoto(services, image) {
+  const { clock, imageCompressor } = services;
+  const takenAt = image.takenAt ?? clock.getNow().toISOString();
+  try {
+    const { uri, width, height } = await imageCompressor.compressImage(image.uri, COMPRESSION);
+    return {
+      ...(await storeCompressedImage(services, uri)),
+      width,
+      height,
+      takenAt,
+      caption: null,
+    };
+  } finally {
+    deleteCachedImage(services, image.uri);
+  }
 }
