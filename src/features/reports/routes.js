@@ -1,1 +1,3 @@
-export const REPORT_ROUTES = [];
+import { BusinessDetailsScreen } from './screens/BusinessDetailsScreen';
+
+export const REPORT_ROUTES = [{ name: 'BusinessDetails', component: BusinessDetailsScreen }];
