@@ -1,0 +1,87 @@
+import { listCustomersForMatching } from '../../../database/repositories/customerImportRepository';
+import { getCustomerName } from '../../../utils/customerName';
+import { MAX_LONG_TEXT_LENGTH } from '../../../utils/limits';
+import { normalizeSearchText, splitWords } from '../../../utils/text';
+import { buildImportedCustomer } from '../utils/buildImportedCustomer';
+import { mergeContactDetails } from '../utils/contactDetails';
+import { createMatchKeyReader } from '../utils/createMatchKeyReader';
+import { createSubtask, forEachChunk } from './chunkedTasks';
+
+const LONG_NOTES_REASON = `Notes are longer than ${MAX_LONG_TEXT_LENGTH.toLocaleString('en-US')} characters`;
+
+function getNameKey(customer) {
+  return splitWords(customer.sortName ?? normalizeSearchText(getCustomerName(customer))).join(' ');
+}
+
+function addToGroup(groups, customer) {
+  const nameKey = getNameKey(customer);
+  if (!groups.has(nameKey)) {
+    groups.set(nameKey, []);
+  }
+  groups.get(nameKey).push(customer);
+}
+
+/** Returns one customer per person among `namesakes`, with the details of all of their rows. */
+function mergeDuplicates(namesakes, getMatchKeys) {
+  if (namesakes.length === 1) {
+    return namesakes;
+  }
+  const people = [];
+  const peopleByKey = new Map();
+  for (const customer of namesakes) {
+    const keys = getMatchKeys(customer).map(key => `${customer.details.sourceId}\n${key}`);
+    const duplicates = keys.map(key => peopleByKey.get(key)).find(Boolean) ?? [];
+    if (duplicates.length === 0) {
+      people.push(duplicates);
+    }
+    duplicates.push(customer);
+    keys.forEach(key => peopleByKey.set(key, duplicates));
+  }
+  return people.map(duplicates => ({
+    ...duplicates[0],
+    ...buildImportedCustomer(mergeContactDetails(duplicates.map(({ details }) => details))),
+    mergedRowCount: duplicates.length,
+  }));
+}
+
+function createPreviewRow(customer, isStored) {
+  const row = { key: customer.contactId ?? `row ${customer.rowNumber}`, customer };
+  if (customer.notes?.length > MAX_LONG_TEXT_LENGTH) {
+    const text = getCustomerName(customer);
+    const { rowNumber } = customer;
+    return { key: row.key, status: 'skipped', rowNumber, text, reason: LONG_NOTES_REASON };
+  }
+  return { ...row, status: isStored ? 'existing' : 'new' };
+}
+
+/**
+ * Compares imported `customers` with each other and with the stored ones, and writes nothing.
+ * Resolves with rows in name order: `{ key, status: 'new' | 'existing', customer }`, or
+ * `{ key, status: 'skipped', rowNumber, text, reason }`.
+ */
+export async function buildPreviewRows({ database, regionCode }, customers, task = {}) {
+  const storedCustomers = await listCustomersForMatching(database);
+  const getMatchKeys = createMatchKeyReader(storedCustomers, regionCode);
+  const storedByName = new Map();
+  const importedByName = new Map();
+  await forEachChunk(storedCustomers, createSubtask(task, 0, 0.1), chunk =>
+    chunk.forEach(customer => addToGroup(storedByName, customer)),
+  );
+  await forEachChunk(customers, createSubtask(task, 0.1, 0.3), chunk =>
+    chunk.forEach(customer => addToGroup(importedByName, customer)),
+  );
+
+  const rows = [];
+  // Only namesakes are compared, so most phones are not parsed here.
+  function addRows(nameKey) {
+    const storedKeys = new Set(storedByName.get(nameKey)?.flatMap(getMatchKeys));
+    for (const customer of mergeDuplicates(importedByName.get(nameKey), getMatchKeys)) {
+      const isStored =
+        storedKeys.size > 0 && getMatchKeys(customer).some(key => storedKeys.has(key));
+      rows.push(createPreviewRow(customer, isStored));
+    }
+  }
+  const nameKeys = [...importedByName.keys()].sort();
+  await forEachChunk(nameKeys, createSubtask(task, 0.3, 1), chunk => chunk.forEach(addRows));
+  return rows;
+}

@@ -1,0 +1,79 @@
+import { encodeLines } from '../../../../tests/support/importFixtures';
+import { MAX_COLUMN_COUNT, MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from './importErrors';
+import { parseCustomerCsv } from './parseCustomerCsv';
+
+const HEADER = 'Name,Phone,Address';
+const DANA = 'Dana Reyes,312-555-0104,"9 Birch Ln, Newark"';
+const TOM = 'Tom Bell,312-555-0150,';
+
+test.each([
+  ['CRLF line ends', `${HEADER}\r\n${DANA}\r\n${TOM}\r\n`],
+  ['CR line ends', `${HEADER}\r${DANA}\r${TOM}`],
+  ['mixed line ends', `${HEADER}\r\n${DANA}\n${TOM}\r\n`],
+  ['a BOM', `\uFEFF${HEADER}\n${DANA}\n${TOM}`],
+  ['blank rows', `\n${HEADER}\n , ,\n${DANA}\n\n${TOM}\n,,\n`],
+  ['title rows', `Bell Heating,312-555-0100\nName,Customer list\n\n${HEADER}\n${DANA}\n${TOM}`],
+  ['a repeated header and a total', `${HEADER}\n${DANA}\n${HEADER}\n${TOM}\nTotal: 2,,`],
+  ['an empty first column', `,${HEADER}\n,${DANA}\n,${TOM}`],
+  ['other header spellings', `CUSTOMER_NAME ,phone #,Address (home)\n${DANA}\n${TOM}`],
+  ['spaces after separators', `${HEADER}\n${DANA.replace(',"', ', "')}\n Tom Bell , 312-555-0150`],
+  ['no header row', `${DANA}\n${TOM}`],
+  ['unknown headers', `Kunde,Rufnummer,Adresse\n${DANA}\n${TOM}`],
+  ...['\t', ';', '|'].map(delimiter => [
+    `the delimiter ${JSON.stringify(delimiter)}`,
+    `Name~Phone~Address\nDana Reyes~312-555-0104~9 Birch Ln, Newark\nTom Bell~312-555-0150`.replace(
+      /~/g,
+      delimiter,
+    ),
+  ]),
+])('reads the same customers from a file with %s', (_description, text) => {
+  expect(parseCustomerCsv(encodeLines(text)).customers).toMatchObject([
+    { firstName: 'Dana', lastName: 'Reyes', phone: '312-555-0104', address: '9 Birch Ln, Newark' },
+    { firstName: 'Tom', lastName: 'Bell', phone: '312-555-0150', address: null, notes: null },
+  ]);
+});
+
+test('does not take a data row with a known word for the header', () => {
+  const { customers } = parseCustomerCsv(encodeLines(DANA, TOM, 'Ana Silva,,PO Box 7'));
+
+  expect(customers.map(customer => customer.firstName)).toEqual(['Dana', 'Tom', 'Ana']);
+});
+
+test('applies a corrected column mapping', () => {
+  const bytes = encodeLines('Name,Boiler', 'Dana,Combi');
+  const [nameColumn, boilerColumn] = parseCustomerCsv(bytes).columnMapping;
+
+  const { customers } = parseCustomerCsv(bytes, [
+    nameColumn,
+    { ...boilerColumn, field: 'labeledNote' },
+  ]);
+
+  expect(customers[0].notes).toBe('Boiler: Combi');
+});
+
+test('accepts exactly MAX_ROW_COUNT rows', () => {
+  const bytes = encodeLines(`Name${'\nDana'.repeat(MAX_ROW_COUNT)}`);
+
+  expect(parseCustomerCsv(bytes).customers).toHaveLength(MAX_ROW_COUNT);
+});
+
+test.each([
+  ['an .xlsx file', 'workbook', Uint8Array.of(0x50, 0x4b, 3, 4, 0x14)],
+  ['an .xls file', 'workbook', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1)],
+  ['a .vcf file', 'vCard', encodeLines('BEGIN:VCARD', 'FN:Dana')],
+  ['a PDF', 'document', encodeLines('%PDF-1.7')],
+  ['UTF-16 without a BOM', 'notUtf8', new Uint8Array(Buffer.from(HEADER, 'utf16le'))],
+  ['an empty file', 'noRows', new Uint8Array(0)],
+  ['a header alone', 'noRows', encodeLines(HEADER)],
+  ['too many bytes', 'fileTooLarge', new Uint8Array(MAX_FILE_BYTE_COUNT + 1)],
+  ['too many rows', 'tooManyRows', encodeLines(`Name${'\nDana'.repeat(MAX_ROW_COUNT + 1)}`)],
+  ['too many columns', 'tooManyColumns', encodeLines('x,'.repeat(MAX_COLUMN_COUNT + 1))],
+])('rejects %s with code %s', (_description, code, bytes) => {
+  expect(() => parseCustomerCsv(bytes)).toThrow(expect.objectContaining({ code }));
+});
+
+test('names the row of an unclosed quote, which would swallow the later rows', () => {
+  expect(() => parseCustomerCsv(encodeLines(HEADER, TOM, '"Ana Silva,,', TOM))).toThrow(
+    expect.objectContaining({ userMessage: expect.stringMatching(/^Row 3 has a quotation mark/) }),
+  );
+});
