@@ -1,3 +1,5 @@
+import { waitForQuietPage } from './waitForQuietPage.js';
+
 // Marks the status bar and the home indicator, so that content under them is visible as a fault.
 const SYSTEM_BARS_CSS = `
   body::before, body::after {
@@ -12,21 +14,6 @@ const SYSTEM_BARS_CSS = `
     height: min(5px, env(safe-area-inset-bottom)); border-radius: 3px; background: white;
   }`;
 
-const QUIET_PERIOD_MS = 300;
-const SETTLE_TIMEOUT_MS = 3000;
-
-/** Runs in the page. Resolves when the DOM has stopped changing, or at the timeout. */
-function waitForQuietDom({ quietPeriodMs, timeoutMs }) {
-  return new Promise(resolve => {
-    let timer = setTimeout(resolve, quietPeriodMs);
-    new MutationObserver(() => {
-      clearTimeout(timer);
-      timer = setTimeout(resolve, quietPeriodMs);
-    }).observe(document.body, { attributes: true, childList: true, subtree: true });
-    setTimeout(resolve, timeoutMs);
-  });
-}
-
 /** Writes the screenshot, also when `scene.run` fails, and returns the scene's problems. */
 export async function captureScene(session, scene, { variantName, imagePath }) {
   const { page, helpers, listProblems } = await session.openPreview({ ...scene, variantName });
@@ -36,10 +23,7 @@ export async function captureScene(session, scene, { variantName, imagePath }) {
   } catch (error) {
     runProblems.push(error.message);
   }
-  await page.evaluate(waitForQuietDom, {
-    quietPeriodMs: QUIET_PERIOD_MS,
-    timeoutMs: SETTLE_TIMEOUT_MS,
-  });
+  await waitForQuietPage(page);
   await page.screenshot({ path: imagePath, style: SYSTEM_BARS_CSS });
   const problems = [...runProblems, ...(await listProblems())];
   await page.close();

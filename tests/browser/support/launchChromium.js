@@ -15,5 +15,5 @@ export function launchChromium() {
   if (!executablePath) {
     throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
   }
-  return chromium.launch({ executablePath });
+  return chromium.launch({ executablePath, args: ['--js-flags=--expose-gc'] });
 }

@@ -12,8 +12,8 @@ const getOutputDirectory = mode => path.join(DEV_DIRECTORY, 'dist', mode);
 
 /** Exports the preview. `mode` 'development' keeps React's warnings; 'production' is for timing. */
 export function buildPreview(mode) {
-  console.log(`Building the ${mode} preview…`);
-  const modeArguments = mode === 'development' ? ['--dev'] : ['--no-minify'];
+  console.error(`Building the ${mode} preview…`);
+  const modeArguments = mode === 'development' ? ['--dev'] : [];
   execFileSync(
     process.execPath,
     [
@@ -23,6 +23,8 @@ export function buildPreview(mode) {
       'web',
       '--output-dir',
       getOutputDirectory(mode),
+      // React Navigation's checks and the row counts of the benchmarks read component names.
+      '--no-minify',
       ...modeArguments,
     ],
     {

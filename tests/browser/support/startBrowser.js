@@ -30,8 +30,15 @@ export async function startBrowser(mode = 'development') {
   /**
    * Opens the preview and resolves once the app has been handed its services. `prepare(services)`
    * runs in the page before the app starts, so it cannot refer to variables of its module.
+   * `initScript()` runs there before the bundle loads.
    */
-  async function openPreview({ scenario = 'sample', query, prepare, variantName = 'light' } = {}) {
+  async function openPreview({
+    scenario = 'sample',
+    query,
+    prepare,
+    initScript,
+    variantName = 'light',
+  } = {}) {
     const { theme, font, ...device } = VARIANTS[variantName];
     const page = await openPhonePage(browser, device);
     const problems = await watchPageProblems(page, server.origin);
@@ -40,6 +47,9 @@ export async function startBrowser(mode = 'development') {
       url => url.host === new URL(server.origin).host,
       () => {},
     );
+    if (initScript) {
+      await page.addInitScript(initScript);
+    }
     if (prepare) {
       // The object literal accepts method syntax, which is not an expression on its own.
       const isMethod = /^(async )?prepare\(/.test(String(prepare));
@@ -51,13 +61,11 @@ export async function startBrowser(mode = 'development') {
     const startupError = new Promise((_, reject) => page.once('pageerror', reject));
     await Promise.race([
       startupError,
-      page
-        .goto(`${server.origin}/?${parameters}`, { timeout: LOAD_TIMEOUT_MS })
-        .then(() =>
-          page.waitForFunction(() => window.vanbookServices && document.body.innerText, null, {
-            timeout: LOAD_TIMEOUT_MS,
-          }),
-        ),
+      page.goto(`${server.origin}/?${parameters}`, { timeout: LOAD_TIMEOUT_MS }).then(() =>
+        page.waitForFunction(() => window.vanbookServices && document.body.innerText, null, {
+          timeout: LOAD_TIMEOUT_MS,
+        }),
+      ),
     ]);
 
     return {
