@@ -1,1 +1,7 @@
-export const SQUARE_ROUTES = [];
+import { SquareScreen } from './screens/SquareScreen';
+import { TransactionsScreen } from './screens/TransactionsScreen';
+
+export const SQUARE_ROUTES = [
+  { name: 'Square', component: SquareScreen },
+  { name: 'Transactions', component: TransactionsScreen },
+];
