@@ -52,3 +52,16 @@ export function countRecords(database) {
        (SELECT count(*) FROM noteDraft) AS draftCount`,
   );
 }
+
+/** Reads every page. A file can open normally and still be corrupt further in. */
+export async function isDatabaseCorrupt(database) {
+  try {
+    const row = await database.getFirst('PRAGMA quick_check(1)');
+    return row.quick_check !== 'ok';
+  } catch (error) {
+    if (/disk image is malformed/.test(error.message)) {
+      return true;
+    }
+    throw error;
+  }
+}

@@ -9,7 +9,7 @@ const FULL_DATE = { year: 'numeric', month: 'long', day: 'numeric' };
 
 function formatWarning(phoneCounts, formatCount) {
   if (!phoneCounts) {
-    return 'This replaces the records that Vanbook couldn’t open. The damaged file and its photos stay on this phone.';
+    return 'This replaces the damaged records on this phone. Vanbook keeps the damaged file and its photos.';
   }
   const { draftCount } = phoneCounts;
   const drafts = draftCount > 0 ? `, including ${formatCount(draftCount, 'unsaved draft')}` : '';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { countRecords } from '../../../database/repositories/backupRepository';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { baseApi } from '../../../store/baseApi';
+import { countPhoneRecords } from '../operations/countPhoneRecords';
 import { inspectBackup } from '../operations/inspectBackup';
 import { restoreBackup } from '../operations/restoreBackup';
 import { runWithPickedFile } from '../operations/temporaryFiles';
@@ -38,7 +38,7 @@ export function useRestoreFlow(isDatabaseDamaged) {
   async function restoreFile(uri, signal) {
     const showProgress = name => progress => setStep({ name, progress });
     setStep({ name: 'inspect' });
-    const phoneCounts = isDatabaseDamaged ? null : await countRecords(services.database);
+    const phoneCounts = isDatabaseDamaged ? null : await countPhoneRecords(services);
     const backup = await inspectBackup(services, {
       uri,
       signal,
@@ -50,7 +50,7 @@ export function useRestoreFlow(isDatabaseDamaged) {
     const { photoCount } = backup.counts;
     await restoreBackup(services, {
       backup,
-      isDatabaseDamaged,
+      isDatabaseDamaged: phoneCounts === null,
       signal,
       onProgress: showProgress('restore'),
       confirmMissingPhotos: missingPhotoCount =>

@@ -14,13 +14,12 @@ export function assertFreeSpace({ files }, requiredByteCount) {
   }
 }
 
-/** A keepAwake failure is ignored: it does not affect the result of `task`. */
 export async function runWithScreenAwake({ keepAwake }, task) {
-  await keepAwake.activate().catch(() => {});
+  await keepAwake.activate();
   try {
     return await task();
   } finally {
-    await keepAwake.deactivate().catch(() => {});
+    await keepAwake.deactivate();
   }
 }
 

@@ -20,7 +20,7 @@ async function readPhotoBytes(reader, entry) {
 }
 
 /**
- * Copies the photos of `backup` into the new directory `directoryUri`, one at a time. Resolves with
+ * Copies the photos of `backup` into the empty directory `directoryUri`, one at a time. Resolves with
  * the photo records whose files match their md5; the others are missing or damaged.
  */
 export async function extractPhotos(services, { backup, directoryUri, signal, onProgress }) {
@@ -43,7 +43,6 @@ export async function extractPhotos(services, { backup, directoryUri, signal, on
     return isIntact;
   }
 
-  files.createDirectory(directoryUri);
   const isIntactByIndex = await runWithFileReader(services, backup.uri, reader =>
     mapWithProgress(photos, photo => extractPhoto(reader, photo), {
       stage: 'photos',

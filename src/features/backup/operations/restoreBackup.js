@@ -1,32 +1,21 @@
 import { replaceBackupRecords } from '../../../database/repositories/backupRepository';
 import { getBackupState, recordBackup } from '../../../database/repositories/backupStateRepository';
-import { buildCustomerRow } from '../../../database/repositories/customerRepository';
-import { buildNoteRow } from '../../../database/repositories/noteRepository';
 import { switchPhotoDirectory } from '../../../database/repositories/photoDirectoryRepository';
-import { buildPhotoRow } from '../../../database/repositories/photoRepository';
-import { AppError } from '../../../utils/errors';
-import { mapWithProgress, throwIfAborted } from '../utils/mapWithProgress';
 import { sumPhotoByteSizes } from '../utils/sumPhotoByteSizes';
 import { assertFreeSpace, runWithScreenAwake } from './deviceResources';
-import { extractPhotos } from './extractPhotos';
+import { prepareRestore } from './prepareRestore';
 import { deleteUnusedPhotoDirectories, runWithStagingDirectory } from './stagingDirectory';
+import { getTemporaryPhotoDirectoryUri } from './temporaryFiles';
 
 // Search columns and indexes double the size of the records, and the WAL holds a second copy.
 const DATABASE_BYTES_PER_DATA_BYTE = 4;
 
-async function buildRows({ regionCode }, { customers, notes, photos, ...otherRecords }, options) {
-  const mapRecords = (stage, records, buildRow) =>
-    mapWithProgress(records, record => buildRow(record, regionCode), { ...options, stage });
-  return {
-    ...otherRecords,
-    customerRows: await mapRecords('customers', customers, buildCustomerRow),
-    noteRows: await mapRecords('notes', notes, buildNoteRow),
-    photoRows: await mapRecords('photoRows', photos, buildPhotoRow),
-  };
+function getRequiredByteCount({ records, dataByteSize }) {
+  return sumPhotoByteSizes(records.photos) + dataByteSize * DATABASE_BYTES_PER_DATA_BYTE;
 }
 
 /** The only commit point of a restore: the rows and the photo directory change together. */
-function commitRestore({ database }, { rows, directoryName, createdAt }) {
+function commitRestore({ database }, rows, directoryName, { createdAt }) {
   return database.runTransaction(async transaction => {
     await replaceBackupRecords(transaction, rows);
     await switchPhotoDirectory(transaction, directoryName);
@@ -35,54 +24,51 @@ function commitRestore({ database }, { rows, directoryName, createdAt }) {
   });
 }
 
-async function replaceData(services, directory, { backup, confirmMissingPhotos, ...options }) {
-  const photos = await extractPhotos(services, { ...options, backup, directoryUri: directory.uri });
-  const missingPhotoCount = backup.counts.photoCount - photos.length;
-  if (missingPhotoCount > 0 && !(await confirmMissingPhotos?.(missingPhotoCount))) {
-    throw new AppError(`missingPhotoCount ${missingPhotoCount} was not confirmed`, {
-      code: 'CANCELLED',
-    });
-  }
-  const rows = await buildRows(services, { ...backup.records, photos }, options);
-  throwIfAborted(options.signal);
-  options.onProgress?.({ stage: 'commit' });
-  await commitRestore(services, {
-    rows,
-    directoryName: directory.name,
-    createdAt: backup.createdAt,
+async function restoreIntoCurrentDatabase(services, options) {
+  // An interrupted restore may still occupy the space that this one needs.
+  await deleteUnusedPhotoDirectories(services);
+  assertFreeSpace(services, getRequiredByteCount(options.backup));
+  await runWithStagingDirectory(services, async ({ name, uri }) => {
+    const rows = await prepareRestore(services, uri, options);
+    await commitRestore(services, rows, name, options.backup);
   });
-  return { missingPhotoCount };
 }
 
 /**
- * Replaces all data with `backup`, from inspectBackup, and resolves with `{ missingPhotoCount }`.
- * A rejection leaves the previous data; its code is CANCELLED when the user stopped the restore.
+ * The damaged database cannot record a staging directory, and must stay in place while the user
+ * can cancel, so the photos wait in the cache. Its own photo directory stays, because the new
+ * database has no record of it.
+ */
+async function restoreIntoNewDatabase(services, options) {
+  const { database, files, generateId } = services;
+  assertFreeSpace(services, getRequiredByteCount(options.backup));
+  const temporaryUri = getTemporaryPhotoDirectoryUri(services);
+  files.createDirectory(temporaryUri);
+  const rows = await prepareRestore(services, temporaryUri, options);
+  await database.renameFiles(`.damaged-${generateId()}`);
+  await database.open();
+  await runWithStagingDirectory(services, async ({ name, uri }) => {
+    for (const { fileName } of rows.photoRows) {
+      await files.moveFile(files.joinPath(temporaryUri, fileName), files.joinPath(uri, fileName));
+    }
+    await commitRestore(services, rows, name, options.backup);
+  });
+}
+
+/**
+ * Replaces all data with `options.backup`, from inspectBackup. A rejection leaves the previous
+ * data; its code is CANCELLED when the user stopped the restore.
  *
  * @param {object} options
  * @param {(missingPhotoCount: number) => Promise<boolean>} [options.confirmMissingPhotos] Asked
  *   whether to continue without the missing and damaged photos.
- * @param {boolean} [options.isDatabaseDamaged] The database cannot be opened. Its file is renamed,
- *   and its photo directory stays because the new database has no record of it.
+ * @param {boolean} [options.isDatabaseDamaged] Keeps the database file under another name and
+ *   restores into a new one.
  * @param {AbortSignal} [options.signal] Effective until the stage 'commit'.
  * @param {Function} [options.onProgress] Receives the stages 'photos', 'customers', 'notes',
  *   'photoRows' and 'commit'.
  */
-export function restoreBackup(services, { isDatabaseDamaged = false, ...options }) {
-  const { database, generateId } = services;
-  const { records, dataByteSize } = options.backup;
-  return runWithScreenAwake(services, async () => {
-    if (!isDatabaseDamaged) {
-      // An interrupted restore may still occupy the space that this one needs.
-      await deleteUnusedPhotoDirectories(services);
-    }
-    const databaseByteSize = dataByteSize * DATABASE_BYTES_PER_DATA_BYTE;
-    assertFreeSpace(services, sumPhotoByteSizes(records.photos) + databaseByteSize);
-    if (isDatabaseDamaged) {
-      await database.renameFiles(`.damaged-${generateId()}`);
-      await database.open();
-    }
-    return runWithStagingDirectory(services, directory =>
-      replaceData(services, directory, options),
-    );
-  });
+export function restoreBackup(services, options) {
+  const restore = options.isDatabaseDamaged ? restoreIntoNewDatabase : restoreIntoCurrentDatabase;
+  return runWithScreenAwake(services, () => restore(services, options));
 }

@@ -25,7 +25,7 @@ export function deleteUnusedPhotoDirectories(services) {
 }
 
 /**
- * Records a new staging directory and resolves with `task({ name, uri })`. Afterwards it deletes
+ * Creates a recorded staging directory and resolves with `task({ name, uri })`. Afterwards it deletes
  * whichever directory is not current: the old one if `task` committed a switch, else the new one.
  */
 export function runWithStagingDirectory(services, task) {
@@ -34,7 +34,9 @@ export function runWithStagingDirectory(services, task) {
     const name = `photos-${generateId()}`;
     await insertStagingPhotoDirectory(database, name);
     try {
-      return await task({ name, uri: files.joinPath(files.documentDirectoryUri, name) });
+      const uri = files.joinPath(files.documentDirectoryUri, name);
+      files.createDirectory(uri);
+      return await task({ name, uri });
     } finally {
       await deleteUnusedDirectories(services);
     }

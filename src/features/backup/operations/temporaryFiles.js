@@ -1,10 +1,10 @@
 import { deleteSharedFiles } from '../../../utils/sharedFiles';
 
-const getPickedDirectoryUri = files => files.joinPath(files.cacheDirectoryUri, 'restore');
+const getRestoreDirectoryUri = files => files.joinPath(files.cacheDirectoryUri, 'restore');
 
-function deletePickedFile(files) {
+function deleteRestoreDirectory(files) {
   try {
-    files.deleteDirectory(getPickedDirectoryUri(files));
+    files.deleteDirectory(getRestoreDirectoryUri(files));
   } catch {
     // The next restore or launch retries, and the result of this restore must still be reported.
   }
@@ -15,25 +15,30 @@ function deletePickedFile(files) {
  * gigabytes, so it is kept where the next launch finds it if the app is killed meanwhile.
  */
 export async function runWithPickedFile({ documentPicker, files }, task) {
-  deletePickedFile(files);
+  deleteRestoreDirectory(files);
   const pickedFile = await documentPicker.pickFile();
   if (!pickedFile) {
     return null;
   }
   try {
-    const directoryUri = getPickedDirectoryUri(files);
+    const directoryUri = getRestoreDirectoryUri(files);
     const uri = files.joinPath(directoryUri, 'backup.zip');
     files.createDirectory(directoryUri);
     await files.moveFile(pickedFile.uri, uri);
     return await task(uri);
   } finally {
-    deletePickedFile(files);
+    deleteRestoreDirectory(files);
   }
+}
+
+/** Returns the URI for extracted photos that no database can record. It does not exist yet. */
+export function getTemporaryPhotoDirectoryUri({ files, generateId }) {
+  return files.joinPath(getRestoreDirectoryUri(files), generateId());
 }
 
 /** Deletes the files that an earlier launch shared or picked. Call it before this launch does. */
 export function deleteTemporaryFiles({ files }) {
-  deletePickedFile(files);
+  deleteRestoreDirectory(files);
   try {
     deleteSharedFiles(files);
   } catch {
