@@ -55,7 +55,7 @@ export function ImportFileScreen({ navigation, route }) {
 
   return (
     <ImportFlow
-      title={name}
+      title={name || 'Your file'}
       preview={preview}
       options={options}
       replacement={errorState}
