@@ -1,7 +1,7 @@
 import { CUSTOMER_COLUMNS } from './customerRepository';
 
 export function listCustomersForMatching(database) {
-  return database.getAll('SELECT sortName, phone, phoneKey, email, address, notes FROM customer');
+  return database.getAll('SELECT sortName, phone, email, address, notes FROM customer');
 }
 
 export function listCustomersForExport(database) {

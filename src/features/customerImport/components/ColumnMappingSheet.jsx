@@ -10,6 +10,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { CARD_GAP } from '../../../theme/metrics';
 import { FIELD_LABELS, getColumnTitle } from '../utils/fieldLabels';
 
 const getFieldLabel = field => FIELD_LABELS[field] ?? 'Not imported';
@@ -37,6 +38,22 @@ function ColumnRow({ column, onPress }) {
   );
 }
 
+function FieldSheet({ column, onSelect, onClose }) {
+  return (
+    <ActionSheet
+      title={`What is in “${getColumnTitle(column)}”?`}
+      actions={[null, ...Object.keys(FIELD_LABELS)].map(field => ({
+        title: getFieldLabel(field),
+        role: 'radio',
+        'aria-checked': field === column.field,
+        trailing: field === column.field ? <Icon icon={Check} color="accent" /> : null,
+        onPress: () => onSelect(field),
+      }))}
+      onClose={onClose}
+    />
+  );
+}
+
 /** Edits a copy of `columnMapping`, and passes it to `onDone` when the sheet closes. */
 export function ColumnMappingSheet({ columnMapping, onDone }) {
   const [columns, setColumns] = useState(columnMapping);
@@ -46,38 +63,39 @@ export function ColumnMappingSheet({ columnMapping, onDone }) {
     setColumns(columns.map(column => (column === editedColumn ? { ...column, field } : column)));
   }
 
-  if (editedColumn) {
-    return (
-      <ActionSheet
-        title={`What is in “${getColumnTitle(editedColumn)}”?`}
-        actions={[null, ...Object.keys(FIELD_LABELS)].map(field => ({
-          title: getFieldLabel(field),
-          role: 'radio',
-          'aria-checked': field === editedColumn.field,
-          trailing: field === editedColumn.field ? <Icon icon={Check} color="accent" /> : null,
-          onPress: () => assignField(field),
-        }))}
-        onClose={() => setEditedColumn(null)}
-      />
-    );
-  }
   return (
-    <Sheet
-      title="Columns"
-      subtitle="Tap a column to change where it goes."
-      onClose={() => onDone(columns)}
-    >
-      <RowGroup>
-        {columns.map(column => (
-          <ColumnRow key={column.index} column={column} onPress={() => setEditedColumn(column)} />
-        ))}
-      </RowGroup>
-      <Button label="Done" onPress={() => onDone(columns)} />
-    </Sheet>
+    <>
+      <Sheet
+        title="Columns"
+        subtitle="Tap a column to change where it goes."
+        onClose={() => onDone(columns)}
+      >
+        <View aria-hidden={Boolean(editedColumn)} style={styles.content}>
+          <RowGroup>
+            {columns.map(column => (
+              <ColumnRow
+                key={column.index}
+                column={column}
+                onPress={() => setEditedColumn(column)}
+              />
+            ))}
+          </RowGroup>
+          <Button label="Done" onPress={() => onDone(columns)} />
+        </View>
+      </Sheet>
+      {editedColumn && (
+        <FieldSheet
+          column={editedColumn}
+          onSelect={assignField}
+          onClose={() => setEditedColumn(null)}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { gap: CARD_GAP },
   row: { minHeight: 58, gap: 6, paddingVertical: 8 },
   wideRow: { flexDirection: 'row', alignItems: 'center' },
   wideText: { flex: 1 },

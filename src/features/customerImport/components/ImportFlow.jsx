@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
@@ -10,17 +10,20 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Sheet } from '../../../components/Sheet';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useTheme } from '../../../theme/ThemeProvider';
 import { useImportTask } from '../hooks/useImportTask';
 import { useRowSelection } from '../hooks/useRowSelection';
 import { ImportResult } from './ImportResult';
 import { PreviewList } from './PreviewList';
 
 function PendingPreview({ preview }) {
+  const { colors } = useTheme();
   if (preview.isError) {
     return <QueryFallback query={preview} />;
   }
   return (
     <View style={styles.pending}>
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
       <AppText variant="name" style={styles.pendingText}>
         Reading your list…
       </AppText>
@@ -55,7 +58,7 @@ export function ImportFlow({
   const customerCount = formatCount(customers.length, 'customer');
   const footer = rows && (
     <>
-      <ErrorNotice error={error} tone={error?.code === 'cancelled' ? 'accent' : 'danger'} />
+      <ErrorNotice error={error} tone={error?.code === 'CANCELLED' ? 'accent' : 'danger'} />
       <Button
         label={customers.length > 0 ? `Import ${customerCount}` : 'Tick who to import'}
         disabled={customers.length === 0}

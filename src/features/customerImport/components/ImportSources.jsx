@@ -21,13 +21,13 @@ export function ImportSources() {
         <ListRow
           icon={FileSpreadsheet}
           title="From a CSV file"
-          subtitle="A spreadsheet or another app’s export"
+          subtitle="A spreadsheet or an app’s export"
           onPress={pickFile}
         />
       </RowGroup>
       <AppText variant="detail" color="textMuted">
         Works with CSV files from Google Contacts, Outlook, Square, Jobber, Housecall Pro,
-        QuickBooks and your own spreadsheet. Save a spreadsheet as “CSV UTF-8” first.
+        QuickBooks and your own spreadsheet.
       </AppText>
     </>
   );

@@ -85,7 +85,7 @@ export function PreviewList({ rows, selection, options }) {
       <View style={styles.search}>
         <SearchField
           label="Search this list"
-          placeholder="Name, phone or address"
+          placeholder="Search this list"
           value={query}
           onChangeText={setQuery}
         />

@@ -9,10 +9,13 @@ import { CARD_GAP } from '../../../theme/metrics';
 import { getCustomerName } from '../../../utils/customerName';
 import { joinPresent } from '../../../utils/text';
 
+// More than two lines hold. Text layout measures the clipped part too.
+const MAX_DETAIL_LENGTH = 300;
+
 function DetailText({ text }) {
   return text ? (
     <AppText variant="detail" color="textMuted" numberOfLines={2}>
-      {text.replace(/\s*\n\s*/g, ' · ')}
+      {text.slice(0, MAX_DETAIL_LENGTH).replace(/\s*\n\s*/g, ' · ')}
     </AppText>
   ) : null;
 }

@@ -21,11 +21,16 @@ function addToGroup(groups, customer) {
   groups.get(nameKey).push(customer);
 }
 
+function mergeCustomers(duplicates) {
+  return {
+    ...duplicates[0],
+    ...buildImportedCustomer(mergeContactDetails(duplicates.map(({ details }) => details))),
+    mergedRowCount: duplicates.length,
+  };
+}
+
 /** Returns one customer per person among `namesakes`, with the details of all of their rows. */
 function mergeDuplicates(namesakes, getMatchKeys) {
-  if (namesakes.length === 1) {
-    return namesakes;
-  }
   const people = [];
   const peopleByKey = new Map();
   for (const customer of namesakes) {
@@ -37,21 +42,33 @@ function mergeDuplicates(namesakes, getMatchKeys) {
     duplicates.push(customer);
     keys.forEach(key => peopleByKey.set(key, duplicates));
   }
-  return people.map(duplicates => ({
-    ...duplicates[0],
-    ...buildImportedCustomer(mergeContactDetails(duplicates.map(({ details }) => details))),
-    mergedRowCount: duplicates.length,
-  }));
+  return people.map(duplicates =>
+    duplicates.length > 1 ? mergeCustomers(duplicates) : duplicates[0],
+  );
 }
 
 function createPreviewRow(customer, isStored) {
-  const row = { key: customer.contactId ?? `row ${customer.rowNumber}`, customer };
+  const { contactId, rowNumber } = customer;
+  const key = contactId ?? `row ${rowNumber}`;
   if (customer.notes?.length > MAX_LONG_TEXT_LENGTH) {
     const text = getCustomerName(customer);
-    const { rowNumber } = customer;
-    return { key: row.key, status: 'skipped', rowNumber, text, reason: LONG_NOTES_REASON };
+    return { key, status: 'skipped', rowNumber, text, reason: LONG_NOTES_REASON };
   }
-  return { ...row, status: isStored ? 'existing' : 'new' };
+  return { key, status: isStored ? 'existing' : 'new', customer };
+}
+
+/** Returns the preview rows for the `imported` customers of one name. */
+function compareNamesakes(imported, stored, regionCode) {
+  if (imported.length + stored.length === 1) {
+    return [createPreviewRow(imported[0], false)];
+  }
+  const getMatchKeys = createMatchKeyReader([...stored, ...imported], regionCode);
+  const storedKeys = new Set(stored.flatMap(getMatchKeys));
+  const isStored = customer =>
+    storedKeys.size > 0 && getMatchKeys(customer).some(key => storedKeys.has(key));
+  return mergeDuplicates(imported, getMatchKeys).map(customer =>
+    createPreviewRow(customer, isStored(customer)),
+  );
 }
 
 /**
@@ -61,7 +78,6 @@ function createPreviewRow(customer, isStored) {
  */
 export async function buildPreviewRows({ database, regionCode }, customers, task = {}) {
   const storedCustomers = await listCustomersForMatching(database);
-  const getMatchKeys = createMatchKeyReader(storedCustomers, regionCode);
   const storedByName = new Map();
   const importedByName = new Map();
   await forEachChunk(storedCustomers, createSubtask(task, 0, 0.1), chunk =>
@@ -72,14 +88,9 @@ export async function buildPreviewRows({ database, regionCode }, customers, task
   );
 
   const rows = [];
-  // Only namesakes are compared, so most phones are not parsed here.
   function addRows(nameKey) {
-    const storedKeys = new Set(storedByName.get(nameKey)?.flatMap(getMatchKeys));
-    for (const customer of mergeDuplicates(importedByName.get(nameKey), getMatchKeys)) {
-      const isStored =
-        storedKeys.size > 0 && getMatchKeys(customer).some(key => storedKeys.has(key));
-      rows.push(createPreviewRow(customer, isStored));
-    }
+    const stored = storedByName.get(nameKey) ?? [];
+    rows.push(...compareNamesakes(importedByName.get(nameKey), stored, regionCode));
   }
   const nameKeys = [...importedByName.keys()].sort();
   await forEachChunk(nameKeys, createSubtask(task, 0.3, 1), chunk => chunk.forEach(addRows));

@@ -6,7 +6,7 @@ const CHUNK_SIZE = 100;
 
 /**
  * Awaits `processChunk(chunk)` for each chunk of `items`, letting the screen update in between.
- * Calls `onProgress(fraction)`, and throws an AppError with code 'cancelled' once `signal` aborts.
+ * Calls `onProgress(fraction)`, and throws an AppError with code 'CANCELLED' once `signal` aborts.
  */
 export async function forEachChunk(items, { signal, onProgress }, processChunk) {
   const yieldIfDue = createYielder();
@@ -17,7 +17,7 @@ export async function forEachChunk(items, { signal, onProgress }, processChunk) 
     await yieldIfDue();
     if (signal?.aborted) {
       throw new AppError(`signal aborted at chunkIndex ${chunkIndex}`, {
-        code: 'cancelled',
+        code: 'CANCELLED',
         userMessage: 'Import cancelled. Nobody was added.',
       });
     }

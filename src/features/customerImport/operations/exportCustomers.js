@@ -9,7 +9,7 @@ export async function exportCustomers({ clock, database, files, shareSheet }) {
   const customers = await listCustomersForExport(database);
   if (customers.length === 0) {
     throw new AppError('The customer table is empty', {
-      code: 'noCustomers',
+      code: 'NO_CUSTOMERS',
       userMessage: 'There are no customers to export yet. Add or import some first.',
     });
   }

@@ -46,6 +46,7 @@ describe('preview', () => {
     ['the same name and email', 'Dana Whitfield,555-0199,DANA@example.com', 'existing'],
     ['all fields equal', 'Walt,,,1 Ash Ct', 'existing'],
     ['only the name', 'Walt,,,2 Main St', 'new'],
+    ['another area code', 'Dana Whitfield,(773) 555-0104', 'new'],
     ['only the phone', 'Ed Whitfield,(312) 555-0104', 'new'],
   ])('a row with %s (%s) is %s', async (_description, line, status) => {
     const customers = [
@@ -126,7 +127,7 @@ describe('import', () => {
 
     const result = importNewRows(LONG_LIST, { task: { signal: controller.signal, onProgress } });
 
-    await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(result).rejects.toMatchObject({ code: 'CANCELLED' });
     expect(await countCustomers(services.database)).toBe(0);
   });
 

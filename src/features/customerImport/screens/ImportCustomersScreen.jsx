@@ -13,7 +13,7 @@ export function ImportCustomersScreen() {
       </AppText>
       <AppText color="textMuted">You check everyone before they are added.</AppText>
       <ImportSources />
-      <Notice icon={Lock} message="Your list is read on this phone. Nothing is uploaded." />
+      <Notice icon={Lock} message="Your list never leaves this phone." />
     </Screen>
   );
 }

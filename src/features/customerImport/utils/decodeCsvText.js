@@ -4,11 +4,11 @@ const SIGNATURE_BYTE_COUNT = 64;
 
 // Each pattern is matched against the first bytes, read as one character per byte.
 const REJECTED_SIGNATURES = {
-  workbook: /^(PK\x03\x04|\xD0\xCF\x11\xE0)/,
-  vCard: /^(\xEF\xBB\xBF)?\s*BEGIN:VCARD/i,
-  document: /^(\xEF\xBB\xBF)?\s*(%PDF|\{\\rtf|<\?xml|<!doctype|<html|<table|\[?\s*\{\s*")/i,
+  WORKBOOK: /^(PK\x03\x04|\xD0\xCF\x11\xE0)/,
+  VCARD: /^(\xEF\xBB\xBF)?\s*BEGIN:VCARD/i,
+  DOCUMENT: /^(\xEF\xBB\xBF)?\s*(%PDF|\{\\rtf|<\?xml|<!doctype|<html|<table|\[?\s*\{\s*")/i,
   // UTF-16 text of ASCII letters is valid UTF-8 with a zero after each letter.
-  notUtf8: /\0[^\0]\0/,
+  NOT_UTF8: /\0[^\0]\0/,
 };
 
 /** Returns the text of a UTF-8 file without its BOM. Throws an AppError for any other file. */
@@ -23,6 +23,6 @@ export function decodeCsvText(bytes) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {
-    throw createFileError('notUtf8', `bytes are not valid UTF-8: ${error.message}`);
+    throw createFileError('NOT_UTF8', `bytes are not valid UTF-8: ${error.message}`);
   }
 }

@@ -65,7 +65,7 @@ export function detectColumnMapping({ headers, rows }) {
   });
   if (columns.length > MAX_COLUMN_COUNT) {
     throw createFileError(
-      'tooManyColumns',
+      'TOO_MANY_COLUMNS',
       `columnCount ${columns.length} exceeds MAX_COLUMN_COUNT ${MAX_COLUMN_COUNT}`,
     );
   }

@@ -58,16 +58,16 @@ test('accepts exactly MAX_ROW_COUNT rows', () => {
 });
 
 test.each([
-  ['an .xlsx file', 'workbook', Uint8Array.of(0x50, 0x4b, 3, 4, 0x14)],
-  ['an .xls file', 'workbook', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1)],
-  ['a .vcf file', 'vCard', encodeLines('BEGIN:VCARD', 'FN:Dana')],
-  ['a PDF', 'document', encodeLines('%PDF-1.7')],
-  ['UTF-16 without a BOM', 'notUtf8', new Uint8Array(Buffer.from(HEADER, 'utf16le'))],
-  ['an empty file', 'noRows', new Uint8Array(0)],
-  ['a header alone', 'noRows', encodeLines(HEADER)],
-  ['too many bytes', 'fileTooLarge', new Uint8Array(MAX_FILE_BYTE_COUNT + 1)],
-  ['too many rows', 'tooManyRows', encodeLines(`Name${'\nDana'.repeat(MAX_ROW_COUNT + 1)}`)],
-  ['too many columns', 'tooManyColumns', encodeLines('x,'.repeat(MAX_COLUMN_COUNT + 1))],
+  ['an .xlsx file', 'WORKBOOK', Uint8Array.of(0x50, 0x4b, 3, 4, 0x14)],
+  ['an .xls file', 'WORKBOOK', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1)],
+  ['a .vcf file', 'VCARD', encodeLines('BEGIN:VCARD', 'FN:Dana')],
+  ['a PDF', 'DOCUMENT', encodeLines('%PDF-1.7')],
+  ['UTF-16 without a BOM', 'NOT_UTF8', new Uint8Array(Buffer.from(HEADER, 'utf16le'))],
+  ['an empty file', 'NO_ROWS', new Uint8Array(0)],
+  ['a header alone', 'NO_ROWS', encodeLines(HEADER)],
+  ['too many bytes', 'FILE_TOO_LARGE', new Uint8Array(MAX_FILE_BYTE_COUNT + 1)],
+  ['too many rows', 'TOO_MANY_ROWS', encodeLines(`Name${'\nDana'.repeat(MAX_ROW_COUNT + 1)}`)],
+  ['too many columns', 'TOO_MANY_COLUMNS', encodeLines('x,'.repeat(MAX_COLUMN_COUNT + 1))],
 ])('rejects %s with code %s', (_description, code, bytes) => {
   expect(() => parseCustomerCsv(bytes)).toThrow(expect.objectContaining({ code }));
 });

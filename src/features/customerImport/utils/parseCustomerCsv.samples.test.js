@@ -43,7 +43,10 @@ test('Outlook.com: keeps a two-line note whole and the fax out of phone', () => 
 
 test('Outlook desktop: rejects Windows-1252 and names the way forward', () => {
   expect(() => parseFixture('outlook-desktop-cp1252.csv')).toThrow(
-    expect.objectContaining({ code: 'notUtf8', userMessage: expect.stringContaining('CSV UTF-8') }),
+    expect.objectContaining({
+      code: 'NOT_UTF8',
+      userMessage: expect.stringContaining('CSV UTF-8'),
+    }),
   );
 });
 

@@ -71,7 +71,7 @@ function parseRows(text, { delimiter, newline, firstRowNumber }) {
       }
       // The header is the one row beyond the limit.
       if (rows.length > MAX_ROW_COUNT + 1) {
-        throw createFileError('tooManyRows', `rowCount exceeds MAX_ROW_COUNT ${MAX_ROW_COUNT}`);
+        throw createFileError('TOO_MANY_ROWS', `rowCount exceeds MAX_ROW_COUNT ${MAX_ROW_COUNT}`);
       }
     },
   });
@@ -103,7 +103,7 @@ export function readCsvTable(text) {
   });
   const headers = rows.length > 0 && startsWithHeader(rows) ? rows.shift().cells : [];
   if (rows.length === 0) {
-    throw createFileError('noRows', 'The file has no data rows');
+    throw createFileError('NO_ROWS', 'The file has no data rows');
   }
   return { headers: headers.map(decodeCell), rows };
 }
