@@ -39,7 +39,11 @@ export function LeaveEditorSheet({ session, isNewNote, leaveGuard }) {
     }
   }
 
-  const deleteDraft = () => session.close(draft => discardDraft(draft.noteId).unwrap());
+  async function deleteDraft() {
+    // discardDraft deletes the photo files that the stored draft names.
+    await session.flush();
+    await session.close(draft => discardDraft(draft.noteId).unwrap());
+  }
 
   return (
     <Sheet

@@ -15,7 +15,7 @@ export function useSaveNote({ session, context, leaveGuard }) {
   const toast = useToast();
   const [saveServiceNote] = useSaveServiceNoteMutation();
   const [isSaving, setIsSaving] = useState(false);
-  const [saveError, setSaveError] = useState(null);
+  const [failure, setFailure] = useState(null);
 
   function saveDraftAsNote({ noteId, customerId, fields, photoChanges }) {
     const { defaultDueDate, ...values } = resolveNoteValues(fields, context);
@@ -25,14 +25,14 @@ export function useSaveNote({ session, context, leaveGuard }) {
   async function saveNote() {
     Keyboard.dismiss();
     setIsSaving(true);
-    setSaveError(null);
+    setFailure(null);
     // A photo that fails from here on has not been reported in the editor.
     session.clearPhotoErrors();
     await session.waitForPhotos();
     try {
       await session.close(saveDraftAsNote);
     } catch (error) {
-      setSaveError(error);
+      setFailure({ error, draft: session.getState().draft });
       setIsSaving(false);
       return;
     }
@@ -48,5 +48,7 @@ export function useSaveNote({ session, context, leaveGuard }) {
     navigation.popTo('Customer', { customerId: draft.customerId });
   }
 
+  // The next edit may have fixed the cause, so it clears the error.
+  const saveError = failure?.draft === session.getState().draft ? failure.error : null;
   return { saveNote, isSaving, saveError };
 }

@@ -12,7 +12,8 @@ async function deleteUnreferencedFiles(services, { listFileNames, isDeletable = 
   const yieldIfDue = createYielder();
   try {
     const directoryUri = await getPhotoDirectoryUri(services);
-    for (const chunk of splitIntoChunks(listFileNames(directoryUri), FILE_NAMES_PER_QUERY)) {
+    const fileNames = await listFileNames(directoryUri);
+    for (const chunk of splitIntoChunks(fileNames, FILE_NAMES_PER_QUERY)) {
       for (const fileName of await listUnreferencedFileNames(database, chunk)) {
         const uri = files.joinPath(directoryUri, fileName);
         if (isDeletable(uri)) {
