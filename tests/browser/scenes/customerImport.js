@@ -108,7 +108,11 @@ export const scenes = [
     },
   },
   createFileScene('result', { controls: [TICK_DATES, ['April 3'], IMPORT], text: 'added' }),
-  createFileScene('undone', { controls: [IMPORT, ['Undo import']], text: 'Import undone' }),
+  createFileScene('undo', { controls: [IMPORT, ['Undo import']], text: 'Undo this import?' }),
+  createFileScene('undone', {
+    controls: [IMPORT, ['Undo import'], ['Remove']],
+    text: 'Import undone',
+  }),
   createContactsScene('contacts', { controls: [['Colette', 'checkbox']], text: 'Import 1' }),
   createContactsScene('contacts-discard', {
     controls: [['Colette', 'checkbox'], ['Back']],

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
 import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { EmptyState } from '../../../components/EmptyState';
-import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -38,7 +39,8 @@ export function ImportResult({ receipt }) {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const { formatCount } = useFormatters();
-  const [undoImport, { data: undoResult, error, isLoading }] = useUndoImportMutation();
+  const [undoImport, { data: undoResult, error }] = useUndoImportMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
   const outcome = undoResult
     ? describeUndo(receipt, undoResult, formatCount)
     : describeImport(receipt, formatCount);
@@ -48,23 +50,28 @@ export function ImportResult({ receipt }) {
     <Button label="Done" onPress={goBack} />
   ) : (
     <>
-      <ErrorNotice error={error} />
       <Button
         label="See customers"
         onPress={() => navigation.popTo('Home', { tab: 'customers' })}
       />
-      <Button
-        label="Undo import"
-        variant="secondary"
-        isBusy={isLoading}
-        onPress={() => undoImport(receipt)}
-      />
+      <Button label="Undo import" variant="secondary" onPress={() => setIsConfirming(true)} />
     </>
   );
 
   return (
     <Screen header={<ScreenHeader isForm />} footer={footer}>
       <EmptyState {...outcome} />
+      {isConfirming && !undoResult && (
+        <ConfirmSheet
+          title="Undo this import?"
+          message="Everyone it added is removed. Your other customers stay as they are."
+          confirmLabel={`Remove ${formatCount(receipt.customers.length, 'customer')}`}
+          cancelLabel="Keep them"
+          error={error}
+          onConfirm={() => undoImport(receipt)}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -74,6 +74,7 @@ describe('from a file', () => {
     const services = await chooseFile(readImportFixture('outlook-web-bom.csv'));
     await importSelection(services);
     await press('Undo import');
+    await press('Remove 3 customers');
 
     await screen.findByText('Removed 3 customers.');
     expect(await listAllCustomers(services.database)).toEqual([]);

@@ -81,7 +81,7 @@ function listNameLines({ fullNames, companies }, personName, name) {
 }
 
 function formatOtherPhone({ number, label }) {
-  return `${/fax|pager/i.test(label) ? label : 'Other phone'}: ${number}`;
+  return `${/fax/i.test(label) ? 'Fax' : 'Other phone'}: ${number}`;
 }
 
 /**
