@@ -55,7 +55,11 @@ const keepDraft = runSteps(fillEditor, press('Close'), press('Keep as draft'));
 const pickDate = date => runSteps(fill('Date', date), press('Done'));
 
 const RUNS_BY_NAME = {
-  history: runSteps(openCustomer('Dana'), scrollTo('Service history')),
+  history: runSteps(
+    openCustomer('Dana'),
+    waitForText('Roots at 40 ft'),
+    scrollTo('Service history'),
+  ),
   'history-empty': runSteps(openCustomer('Maeve'), scrollTo('No jobs yet')),
   'history-draft': runSteps(
     keepDraft,
@@ -65,6 +69,7 @@ const RUNS_BY_NAME = {
   'history-missing-photos': runSteps(
     deletePhotoFiles,
     openCustomer('Dana'),
+    waitForText('Roots at 40 ft'),
     scrollTo('Service history'),
   ),
   'history-error': runSteps(

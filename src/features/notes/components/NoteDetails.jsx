@@ -20,7 +20,7 @@ import { ChecklistSummary } from './ChecklistSummary';
 /** A saved note in full. `note` comes from getNoteDetails. */
 export function NoteDetails({ note, title, onEdit }) {
   const navigation = useNavigation();
-  const { formatCount, formatLongDate } = useFormatters();
+  const { formatCount, formatDate, formatLongDate } = useFormatters();
   const { data: drafts } = useListDraftsQuery();
   const hasDraft = drafts?.some(draft => draft.noteId === note.id);
 
@@ -51,7 +51,7 @@ export function NoteDetails({ note, title, onEdit }) {
         <View style={styles.dueRow}>
           <IconTile icon={CalendarClock} />
           <AppText style={styles.dueText}>
-            {note.nextDueDate ? `Next due ${formatLongDate(note.nextDueDate)}` : 'No follow-up'}
+            {note.nextDueDate ? `Next due ${formatDate(note.nextDueDate)}` : 'No follow-up'}
           </AppText>
         </View>
       </RowGroup>

@@ -24,11 +24,11 @@ export function NoteEditor({ initialDraft, savedNote, customer, serviceTypes }) 
   const { formatCount, formatTimestamp } = useFormatters();
   const [state, session] = useDraftSession(initialDraft);
   const { pendingPhotoCount } = state;
-  const { isNewNote, updatedAt } = initialDraft;
-  const isTouched = state.hasChanges || pendingPhotoCount > 0;
+  const { noteId, isNewNote, updatedAt } = initialDraft;
+  const isResumed = updatedAt !== null;
   const context = { savedNote, serviceTypes, profile };
   const values = resolveNoteValues(state.draft.fields, context);
-  const leaveGuard = useLeaveGuard(isTouched);
+  const leaveGuard = useLeaveGuard(state.hasChanges || pendingPhotoCount > 0);
   const { saveNote, isSaving, saveError } = useSaveNote({ session, context, leaveGuard });
 
   const header = (
@@ -53,8 +53,8 @@ export function NoteEditor({ initialDraft, savedNote, customer, serviceTypes }) 
   return (
     <View style={[styles.editor, isSaving && styles.locked]}>
       <Screen header={header} footer={footer}>
-        {isNewNote && !isTouched && <OtherDraftNotice customerId={customer.id} />}
-        {!isNewNote && updatedAt !== null && (
+        {isNewNote && !isResumed && <OtherDraftNotice customerId={customer.id} noteId={noteId} />}
+        {!isNewNote && isResumed && (
           <Notice
             tone="warning"
             icon={FilePen}

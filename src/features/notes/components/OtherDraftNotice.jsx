@@ -4,12 +4,14 @@ import { Notice } from '../../../components/Notice';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useListDraftsQuery } from '../api/draftsApi';
 
-/** In an untouched new note, offers the customer's latest unfinished note in its place. */
-export function OtherDraftNotice({ customerId }) {
+/** In the new note `noteId`, offers the customer's latest other unfinished note. */
+export function OtherDraftNotice({ customerId, noteId }) {
   const navigation = useNavigation();
   const { formatTimestamp } = useFormatters();
   const { data: drafts } = useListDraftsQuery();
-  const draft = drafts?.find(other => other.isNewNote && other.customerId === customerId);
+  const draft = drafts?.find(
+    other => other.isNewNote && other.customerId === customerId && other.noteId !== noteId,
+  );
   if (!draft) {
     return null;
   }

@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { MAX_PHOTOS_PER_NOTE } from '../../../utils/limits';
 import { usePhotoSources } from '../hooks/usePhotoSources';
 import { CameraOverlay } from './CameraOverlay';
@@ -27,6 +28,7 @@ export const PhotoField = memo(function PhotoField({
   const photoCount = photos.length + pendingCount;
   const sources = usePhotoSources({ photoCount, onAdd });
   const [viewerIndex, setViewerIndex] = useState(null);
+  useAnnouncement(sources.notice?.message);
 
   function deletePhoto(photo) {
     sources.clearNotice();
@@ -35,6 +37,15 @@ export const PhotoField = memo(function PhotoField({
 
   return (
     <>
+      {/* Below the strip, a notice could be out of view. */}
+      {sources.notice && <Notice tone="warning" {...sources.notice} />}
+      {failureMessage ? (
+        <Notice
+          tone="danger"
+          message={failureMessage}
+          dismissal={{ label: 'Dismiss message', onPress: onDismissFailure }}
+        />
+      ) : null}
       <PhotoStrip
         photos={photos}
         pendingCount={pendingCount}
@@ -47,14 +58,6 @@ export const PhotoField = memo(function PhotoField({
           {`${photoCount} of ${MAX_PHOTOS_PER_NOTE} photos`}
         </AppText>
       )}
-      {sources.notice && <Notice tone="warning" {...sources.notice} />}
-      {failureMessage ? (
-        <Notice
-          tone="danger"
-          message={failureMessage}
-          dismissal={{ label: 'Dismiss message', onPress: onDismissFailure }}
-        />
-      ) : null}
       {sources.isCameraOpen && (
         <CameraOverlay
           photoCount={photoCount}
