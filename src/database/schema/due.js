@@ -17,26 +17,36 @@ function selectTypeLatestNoteId(note) {
   );
 }
 
+function deleteStaleDueEntries(condition) {
+  return `
+    DELETE FROM dueEntry WHERE ${condition} AND NOT EXISTS (
+      SELECT 1 FROM expectedDueEntry AS expected
+      WHERE expected.noteId = dueEntry.noteId AND expected.dueDate = dueEntry.dueDate
+    );`;
+}
+
 /** Makes dueEntry equal to expectedDueEntry for the notes whose ids `selectNoteIds` returns. */
 function refreshDueEntries(selectNoteIds) {
   return `
-    DELETE FROM dueEntry WHERE noteId IN (${selectNoteIds}) AND NOT EXISTS (
-      SELECT 1 FROM expectedDueEntry AS expected
-      WHERE expected.noteId = dueEntry.noteId AND expected.dueDate = dueEntry.dueDate
-    );
+    ${deleteStaleDueEntries(`noteId IN (${selectNoteIds})`)}
     INSERT INTO dueEntry (noteId, customerId, dueDate)
     SELECT noteId, customerId, dueDate FROM expectedDueEntry AS expected
     WHERE noteId IN (${selectNoteIds})
       AND NOT EXISTS (SELECT 1 FROM dueEntry WHERE dueEntry.noteId = expected.noteId);`;
 }
 
+function refreshCustomerDates(note) {
+  return `
+    UPDATE customer
+    SET (lastJobDate, nextDueDate) = ${selectCustomerLatestNote('latest.date, latest.nextDueDate', note)}
+    WHERE id = ${note}.customerId;`;
+}
+
 // A change to one note affects only the customer's existing entries and latest notes, so the cost
 // does not grow with the length of the history.
 function refreshAfterNoteChange(note) {
   return `
-    UPDATE customer
-    SET (lastJobDate, nextDueDate) = ${selectCustomerLatestNote('latest.date, latest.nextDueDate', note)}
-    WHERE id = ${note}.customerId;
+    ${refreshCustomerDates(note)}
     ${refreshDueEntries(`
       SELECT noteId FROM dueEntry WHERE customerId = ${note}.customerId
       UNION ALL SELECT ${selectCustomerLatestNote('latest.id', note)}
@@ -67,8 +77,21 @@ CREATE TABLE dueEntry (
 CREATE INDEX dueEntryByDate ON dueEntry (dueDate);
 CREATE INDEX dueEntryByCustomer ON dueEntry (customerId, dueDate);
 
-CREATE TRIGGER refreshDueAfterNoteInsert AFTER INSERT ON serviceNote
-BEGIN ${refreshAfterNoteChange('NEW')} END;
+-- An insert can only add its own entry and replace those of earlier notes. The general refresh opens
+-- temporary tables for every row, which would dominate a restore or an import.
+CREATE TRIGGER refreshCustomerAfterNoteInsert AFTER INSERT ON serviceNote
+WHEN NEW.id = ${selectCustomerLatestNote('latest.id', 'NEW')}
+BEGIN ${refreshCustomerDates('NEW')} END;
+
+CREATE TRIGGER addDueAfterNoteInsert AFTER INSERT ON serviceNote
+WHEN EXISTS (SELECT 1 FROM expectedDueEntry WHERE noteId = NEW.id)
+BEGIN INSERT INTO dueEntry VALUES (NEW.id, NEW.customerId, NEW.nextDueDate); END;
+
+CREATE TRIGGER replaceDueAfterNoteInsert AFTER INSERT ON serviceNote
+WHEN EXISTS (
+  SELECT 1 FROM serviceNote WHERE customerId = NEW.customerId AND date <= NEW.date AND id != NEW.id
+)
+BEGIN ${deleteStaleDueEntries('customerId = NEW.customerId')} END;
 
 CREATE TRIGGER refreshDueAfterNoteUpdate
 AFTER UPDATE OF serviceTypeId, date, nextDueDate ON serviceNote
