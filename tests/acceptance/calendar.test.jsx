@@ -96,6 +96,16 @@ test('the next note remembers the toggle', async () => {
   expect(await findToggle(true)).toBeOnTheScreen();
 });
 
+test('a toggle remembered as on offers to ask for access', async () => {
+  await renderAppWithRecords({ customers: [dana], profile: { addToCalendar: true } });
+  await openNewNote('Dana');
+
+  await press('Allow access');
+  await chooseCalendar(/^Work/);
+
+  expect(await screen.findByText('Work')).toBeOnTheScreen();
+});
+
 test('Settings asks for no access before the toggle is used', async () => {
   const services = await renderAppWithRecords();
   await openTab('Settings');

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getNote } from '../../src/database/repositories/noteRepository';
 import { buildCustomer, buildNote, buildServiceType } from '../support/records';
-import { openTab, pickDate, press, renderAppWithRecords } from '../support/renderApp';
+import { openCustomer, openTab, pickDate, press, renderAppWithRecords } from '../support/renderApp';
 
 const dana = buildCustomer({ phone: '(312) 555-0104' });
 const drain = buildServiceType();
@@ -86,6 +86,40 @@ test('moves an entry to Overdue on return to the foreground a day later', async 
 
   await screen.findByRole('tab', { name: 'Due, 1 overdue' });
   expect(getSectionTitles()).toEqual(['Overdue']);
+});
+
+test('an entry opens its customer', async () => {
+  await renderDueTab({ customers: [dana], notes: [buildDueNote(dana, '2027-01-14')] });
+
+  await press(/^Dana Whitfield, Drain/);
+
+  expect(await screen.findByRole('button', { name: 'New service note' })).toBeOnTheScreen();
+});
+
+describe('a repeating service followed by a repair', () => {
+  const repair = buildServiceType({ name: 'Repair', intervalDays: null });
+  const records = {
+    customers: [dana],
+    serviceTypes: [drain, repair],
+    notes: [buildDueNote(dana, '2027-10-05'), buildNote(dana, { serviceTypeId: repair.id })],
+  };
+
+  test('stays on the card', async () => {
+    await renderAppWithRecords(records);
+
+    await openCustomer('Dana');
+
+    expect(await screen.findByText('Due Tuesday, October 5')).toBeOnTheScreen();
+  });
+
+  test('is the type that Log job selects', async () => {
+    await renderDueTab(records);
+    await press(/^Actions for Dana/);
+
+    await press('Log job');
+
+    expect(await screen.findByRole('radio', { name: 'Drain maintenance' })).toBeChecked();
+  });
 });
 
 test('Call opens the dialer', async () => {

@@ -1,6 +1,6 @@
-async function openActions({ openTab, press }, customerName = 'Dana') {
+async function openActions({ openTab, press }) {
   await openTab('Due');
-  await press(`Actions for ${customerName}`);
+  await press('Actions for Dana Whitfield, Drain');
 }
 
 async function openMoveSheet(helpers) {
@@ -42,6 +42,17 @@ export const scenes = [
       await openTab('Due');
       await press('Show only Later', 'checkbox');
       await waitForText(/^(Later in January|February)$/);
+    },
+  },
+  {
+    name: 'only-overdue-empty',
+    async run(page, { services, openTab, press, waitForText }) {
+      await openTab('Due');
+      await waitForText('days overdue');
+      await services.evaluate(({ clock }) => clock.setNow(new Date(2026, 11, 1)));
+      await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+      await press('Show only Overdue', 'checkbox');
+      await waitForText('Nothing overdue');
     },
   },
   { name: 'actions', run: (page, helpers) => openActions(helpers) },

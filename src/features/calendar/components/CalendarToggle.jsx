@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { CARD_GAP } from '../../../theme/metrics';
 import { useGetCalendarStatusQuery } from '../api/calendarApi';
 import { useCalendarAccess } from '../hooks/useCalendarAccess';
@@ -10,15 +9,27 @@ import { useProfileSave } from '../hooks/useProfileSave';
 import { getCalendarProblem } from '../utils/calendarMessages';
 import { CalendarChoiceSheet } from './CalendarChoiceSheet';
 
+/** For a toggle that is already on, as a remembered or restored value can be. */
+function ProblemNotice({ status, onRequestAccess }) {
+  if (!status.hasAccess) {
+    return (
+      <Notice
+        message="Vanbook needs calendar access to add this date."
+        action={{ label: 'Allow access', onPress: onRequestAccess }}
+        style={styles.notice}
+      />
+    );
+  }
+  const problem = getCalendarProblem(status);
+  return problem && <Notice tone="warning" message={problem} style={styles.notice} />;
+}
+
 /** The note editor's switch. It stays off when the calendar cannot take the event, and says why. */
 export function CalendarToggle({ value, onChange }) {
   const { data: status } = useGetCalendarStatusQuery();
-  const { openSettingsAction, requestAccess } = useCalendarAccess();
+  const { requestAccess, showProblem } = useCalendarAccess();
   const saveProfile = useProfileSave();
-  const [wasRefused, setWasRefused] = useState(false);
   const [isChoiceOpen, setIsChoiceOpen] = useState(false);
-  const problem = (value || wasRefused) && status ? getCalendarProblem(status) : null;
-  useAnnouncement(wasRefused ? problem : null);
 
   function setValue(addToCalendar) {
     onChange(addToCalendar);
@@ -30,22 +41,13 @@ export function CalendarToggle({ value, onChange }) {
     if (!newStatus) {
       return;
     }
-    const isUsable = !getCalendarProblem(newStatus);
-    setWasRefused(!isUsable);
-    setIsChoiceOpen(isUsable && !newStatus.hasChoice && newStatus.calendars.length > 1);
-    await setValue(isUsable);
-  }
-
-  function renderProblem() {
-    // A restored or remembered value can be on before this phone has ever been asked, and iOS
-    // lists the permission in its settings only after a request.
-    if (!status.hasAccess && !wasRefused) {
-      const action = { label: 'Allow calendar access', onPress: turnOn };
-      return <Notice message="Vanbook can’t reach your calendar yet." action={action} />;
+    if (getCalendarProblem(newStatus)) {
+      showProblem(newStatus);
+      await setValue(false);
+      return;
     }
-    return (
-      <Notice tone="warning" message={problem} action={!status.hasAccess && openSettingsAction} />
-    );
+    setIsChoiceOpen(!newStatus.hasChoice && newStatus.calendars.length > 1);
+    await setValue(true);
   }
 
   return (
@@ -56,10 +58,10 @@ export function CalendarToggle({ value, onChange }) {
         value={value}
         onChange={isOn => (isOn ? turnOn() : setValue(false))}
       />
-      {problem && <View style={styles.problem}>{renderProblem()}</View>}
+      {value && status && <ProblemNotice status={status} onRequestAccess={turnOn} />}
       {isChoiceOpen && <CalendarChoiceSheet onClose={() => setIsChoiceOpen(false)} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ problem: { paddingBottom: CARD_GAP } });
+const styles = StyleSheet.create({ notice: { marginBottom: CARD_GAP } });

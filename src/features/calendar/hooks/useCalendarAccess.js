@@ -4,14 +4,20 @@ import { useToast } from '../../../hooks/useToast';
 import { invalidateCalendar } from '../api/calendarApi';
 import { getCalendarStatus } from '../operations/getCalendarStatus';
 import { syncCalendar } from '../operations/syncCalendar';
-import { ACCESS_DENIED_MESSAGE } from '../utils/calendarMessages';
+import { getCalendarProblem } from '../utils/calendarMessages';
+
+const SYNC_FAILED_MESSAGE = 'Your calendar couldn’t be updated. Try again in a moment.';
 
 /** Returns the user's actions that can show the system's permission prompt. */
 export function useCalendarAccess() {
   const services = useServices();
   const dispatch = useDispatch();
   const toast = useToast();
-  const openSettingsAction = { label: 'Open Settings', onPress: services.links.openSettings };
+
+  function showProblem(status) {
+    const openSettingsAction = { label: 'Open Settings', onPress: services.links.openSettings };
+    toast.showWarning(getCalendarProblem(status), status.hasAccess ? null : openSettingsAction);
+  }
 
   /** Resolves with the result of getCalendarStatus, or with null after showing an error. */
   async function requestAccess() {
@@ -26,11 +32,11 @@ export function useCalendarAccess() {
     }
   }
 
-  async function syncAndReport(successMessage) {
+  async function syncAndReport(status, successMessage) {
     try {
       const { failedCount } = await syncCalendar(services);
       if (failedCount > 0) {
-        toast.showWarning('Some due dates couldn’t be updated in your calendar.');
+        toast.showWarning(getCalendarProblem(status) ?? SYNC_FAILED_MESSAGE);
       } else {
         toast.showSuccess(successMessage);
       }
@@ -44,11 +50,11 @@ export function useCalendarAccess() {
   async function requestAccessAndSync(successMessage) {
     const status = await requestAccess();
     if (status?.hasAccess) {
-      await syncAndReport(successMessage);
+      await syncAndReport(status, successMessage);
     } else if (status) {
-      toast.showWarning(ACCESS_DENIED_MESSAGE, openSettingsAction);
+      showProblem(status);
     }
   }
 
-  return { openSettingsAction, requestAccess, requestAccessAndSync };
+  return { requestAccess, requestAccessAndSync, showProblem };
 }

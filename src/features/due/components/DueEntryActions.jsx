@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
@@ -52,6 +54,7 @@ export function DueEntryActions({ menu: { entry, step = 'actions' }, onChange })
   if (step === 'move') {
     const suffix = dueDate > today ? 'later' : 'from today';
     const buildMoveAction = (title, date) => ({
+      icon: ChevronsRight,
       title,
       subtitle: formatLongDate(date),
       onPress: () => moveDueDate(date),
@@ -59,7 +62,11 @@ export function DueEntryActions({ menu: { entry, step = 'actions' }, onChange })
     const moveActions = [
       buildMoveAction(`A week ${suffix}`, addCalendarDays(baseDate, DAYS_PER_WEEK)),
       buildMoveAction(`A month ${suffix}`, addCalendarMonths(baseDate, 1)),
-      { title: 'Pick a date', onPress: () => onChange({ entry, step: 'pick' }) },
+      {
+        icon: CalendarDays,
+        title: 'Pick a date',
+        onPress: () => onChange({ entry, step: 'pick' }),
+      },
     ];
     return (
       <ActionSheet

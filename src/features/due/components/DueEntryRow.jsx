@@ -48,8 +48,11 @@ export const DueEntryRow = memo(function DueEntryRow({
           <View style={styles.text}>
             <AppText variant="name">{customerName}</AppText>
             <AppText variant="detail" color="textMuted">
-              {isCompact ? `${serviceName} · ${formatDate(entry.dueDate)}` : serviceName}
+              {serviceName}
             </AppText>
+            {isCompact && !hasBadge && (
+              <AppText variant="detailStrong">{formatDate(entry.dueDate)}</AppText>
+            )}
             {hasBadge && <DueBadge dueDate={entry.dueDate} />}
           </View>
         </Touchable>

@@ -39,7 +39,6 @@ export function DueTab() {
     () => buildDueListItems(query.data?.pages.flat() ?? [], today),
     [query.data, today],
   );
-  const hasEntries = counts && counts.overdue + counts.soon + counts.later > 0;
 
   const openActions = useCallback(entry => setMenu({ entry }), []);
   const openCustomer = useCallback(
@@ -61,10 +60,29 @@ export function DueTab() {
     );
   }
 
+  const header = <TabHeader title="Due" subtitle={formatLongDate(today)} />;
+
+  if (counts && counts.overdue + counts.soon + counts.later === 0) {
+    return (
+      <Screen isTab header={header}>
+        <EmptyState
+          icon={CalendarCheck}
+          title="Nothing due yet"
+          message="Log a job with a next due date and the follow-up shows here."
+        >
+          <Button
+            label="Go to customers"
+            onPress={() => navigation.setParams({ tab: 'customers' })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
   const listHeader = (
     <View style={styles.listHeader}>
       <CalendarAccessNotice />
-      {hasEntries && (
+      {counts && (
         <DueSummary
           counts={counts}
           selectedStatus={selectedStatus}
@@ -74,31 +92,19 @@ export function DueTab() {
     </View>
   );
 
-  const emptyState =
-    hasEntries && selectedStatus ? (
-      <EmptyState
-        icon={CalendarCheck}
-        tone="success"
-        title={EMPTY_TITLES_BY_STATUS[selectedStatus]}
-        message="You have follow-ups on other dates."
-      >
-        <Button label="Show all" variant="secondary" onPress={() => setSelectedStatus(null)} />
-      </EmptyState>
-    ) : (
-      <EmptyState
-        icon={CalendarCheck}
-        title="Nothing due yet"
-        message="Log a job with a next due date and the follow-up shows here."
-      >
-        <Button
-          label="Go to customers"
-          onPress={() => navigation.setParams({ tab: 'customers' })}
-        />
-      </EmptyState>
-    );
+  const emptyGroupState = selectedStatus && (
+    <EmptyState
+      icon={CalendarCheck}
+      tone="success"
+      title={EMPTY_TITLES_BY_STATUS[selectedStatus]}
+      message="You have follow-ups on other dates."
+    >
+      <Button label="Show all" variant="secondary" onPress={() => setSelectedStatus(null)} />
+    </EmptyState>
+  );
 
   return (
-    <Screen isTab hasOwnScroll header={<TabHeader title="Due" subtitle={formatLongDate(today)} />}>
+    <Screen isTab hasOwnScroll header={header}>
       <PagedList
         query={query}
         data={items}
@@ -106,7 +112,7 @@ export function DueTab() {
         getItemType={getItemType}
         ItemSeparatorComponent={null}
         ListHeaderComponent={listHeader}
-        emptyState={emptyState}
+        emptyState={emptyGroupState}
       />
       {menu && <DueEntryActions menu={menu} onChange={setMenu} />}
     </Screen>
