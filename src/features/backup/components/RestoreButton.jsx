@@ -25,6 +25,7 @@ export function RestoreButton({ variant = 'secondary', isDatabaseDamaged = false
         label="Restore from a backup"
         variant={variant}
         isBusy={stepName === 'pick'}
+        disabled={stepName === 'pick'}
         onPress={startRestore}
       />
       {stepName === 'inspect' && (

@@ -1,3 +1,4 @@
+import { sleep } from '../../../utils/async';
 import { DATA_ENTRY_NAME, PHOTO_ENTRY_PREFIX } from '../utils/backupEntries';
 import { BACKUP_SCHEMA_VERSION } from '../utils/backupFields';
 import { mapWithProgress } from '../utils/mapWithProgress';
@@ -31,8 +32,10 @@ export async function writeArchive(services, { uri, snapshot, signal, onProgress
       { stage: 'photos', signal, onProgress },
     );
 
-    // data.json is last, so that it lists only the photos that the archive holds.
     onProgress?.({ stage: 'records' });
+    // jszip does not yield on Hermes, so the screen draws this stage first.
+    await sleep(0);
+    // data.json is last, so that it lists only the photos that the archive holds.
     const photos = records.photos.filter((_photo, index) => isAddedByIndex[index]);
     const data = { schemaVersion: BACKUP_SCHEMA_VERSION, createdAt, ...records, photos };
     const { entry, rawBytes } = await encodeTextEntry(DATA_ENTRY_NAME, JSON.stringify(data));

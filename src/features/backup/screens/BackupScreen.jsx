@@ -4,8 +4,8 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { ErrorNotice } from '../../../components/ErrorNotice';
 import { IconTile } from '../../../components/IconTile';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -22,7 +22,7 @@ const TIPS = [
 ];
 
 export function BackupScreen() {
-  const { data: status, error, refetch } = useGetBackupStatusQuery();
+  const { data: status, isError, refetch } = useGetBackupStatusQuery();
   const summary = useBackupSummary(status);
   return (
     <Screen header={<ScreenHeader title="Backup and restore" />}>
@@ -35,7 +35,13 @@ export function BackupScreen() {
             </AppText>
           </View>
         )}
-        <ErrorNotice error={error} action={{ label: 'Try again', onPress: refetch }} />
+        {isError && (
+          <Notice
+            tone="danger"
+            message="Couldn’t check when you last made a backup."
+            action={{ label: 'Try again', onPress: refetch }}
+          />
+        )}
         <ExportButton />
       </Card>
       <Card style={styles.card}>

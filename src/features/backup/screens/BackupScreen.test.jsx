@@ -81,8 +81,10 @@ test('Cancel stops a backup without an error', async () => {
 describe('the reminder', () => {
   test('is absent after 13 days', async () => {
     await launchWithChanges(23);
+    await openTab('Settings');
+    await screen.findByRole('button', { name: /No backup yet/ });
 
-    expect(screen.queryByText(REMINDER_TEXT)).toBeNull();
+    expect(screen.queryByText('Make a backup', { includeHiddenElements: true })).toBeNull();
   });
 
   test('appears after 14 days and goes after a backup', async () => {

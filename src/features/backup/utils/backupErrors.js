@@ -1,4 +1,6 @@
 import { AppError } from '../../../utils/errors';
+import { MAX_DATA_BYTE_SIZE, MAX_ENTRY_COUNT, MAX_PHOTO_BYTE_SIZE } from './backupLimits';
+import { formatByteSize } from './formatByteSize';
 
 const USER_MESSAGES = {
   NOT_A_BACKUP:
@@ -13,8 +15,7 @@ const USER_MESSAGES = {
     'Some records in this backup aren’t valid. Try another copy or an older backup.',
   BACKUP_DANGLING_ID:
     'Some records in this backup belong to a customer, job or service type that isn’t in it. Try another backup.',
-  BACKUP_TOO_LARGE:
-    'This backup is too large. Vanbook handles up to 500,000 files, 200 MB of records and 50 MB a photo.',
+  BACKUP_TOO_LARGE: `This backup is too large. Vanbook handles up to ${MAX_ENTRY_COUNT} files, ${formatByteSize(MAX_DATA_BYTE_SIZE)} of records and ${formatByteSize(MAX_PHOTO_BYTE_SIZE)} a photo.`,
   EXPORT_UNREADABLE: 'The backup file wasn’t written correctly. Please try again.',
 };
 
