@@ -16,16 +16,16 @@ function buildPageResponse(listName, records, { cursor }, pageSize) {
   return { status: 200, data };
 }
 
-/** Like Square, defaults to the main location and the last year. */
+/** Like Square, defaults to the main location and the last year. UTC timestamps compare as text. */
 function filterPayments({ locations, payments }, params) {
   const locationId = params.location_id ?? locations[0].id;
-  const createdSince = new Date(params.begin_time ?? Date.now() - YEAR_MS);
-  const updatedSince = new Date(params.updated_at_begin_time ?? 0);
+  const createdSince = params.begin_time ?? new Date(Date.now() - YEAR_MS).toISOString();
+  const updatedSince = params.updated_at_begin_time ?? '';
   return payments.filter(
     payment =>
       payment.location_id === locationId &&
-      new Date(payment.created_at) >= createdSince &&
-      new Date(payment.updated_at) >= updatedSince,
+      payment.created_at >= createdSince &&
+      payment.updated_at >= updatedSince,
   );
 }
 

@@ -1,61 +1,14 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../../components/ActionSheet';
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
-import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { getCustomerName } from '../../../utils/customerName';
 import { joinPresent } from '../../../utils/text';
 import { getMatchReason } from '../utils/labels';
-import { PersonSummary } from './PersonSummary';
+import { MatchComparison } from './MatchComparison';
 import { RowButtons } from './RowButtons';
-
-function Comparison({ profile }) {
-  const isCompact = useIsCompactLayout();
-  const { candidates } = profile;
-  const isSamePhone = candidates.some(candidate => candidate.isSamePhone);
-  const isSameEmail = candidates.some(candidate => candidate.isSameEmail);
-  const listSharedFields = person => [isSamePhone && person.phone, isSameEmail && person.email];
-  const columnStyle = !isCompact && styles.column;
-  const isSingle = candidates.length === 1;
-
-  return (
-    <>
-      {isSingle ? (
-        <Badge icon={isSamePhone ? Phone : Mail} label={getMatchReason(candidates[0])} />
-      ) : (
-        <Badge icon={Users} tone="warning" label="Several customers fit" />
-      )}
-      <View style={[styles.comparison, !isCompact && styles.sideBySide]}>
-        <PersonSummary
-          caption="In Square"
-          name={getCustomerName(profile)}
-          details={listSharedFields(profile)}
-          style={columnStyle}
-        />
-        <PersonSummary
-          caption="In Vanbook"
-          name={
-            isSingle
-              ? getCustomerName(candidates[0])
-              : `${getCustomerName(candidates[0])} or ${candidates.length > 2 ? 'others' : getCustomerName(candidates[1])}`
-          }
-          details={isSingle ? listSharedFields(candidates[0]) : []}
-          style={columnStyle}
-        />
-      </View>
-      {isSingle && candidates[0].hasOtherProfile ? (
-        <AppText variant="detail" color="warning">
-          Another Square customer fits too. Confirm the right one.
-        </AppText>
-      ) : null}
-    </>
-  );
-}
 
 /** A Square profile beside the customers that share its phone or email. */
 export function MatchCard({ row: profile, actions }) {
@@ -70,7 +23,7 @@ export function MatchCard({ row: profile, actions }) {
 
   return (
     <Card style={styles.card}>
-      <Comparison profile={profile} />
+      <MatchComparison profile={profile} />
       <RowButtons
         name={name}
         buttons={[
@@ -97,9 +50,4 @@ export function MatchCard({ row: profile, actions }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 10 },
-  comparison: { gap: 10 },
-  sideBySide: { flexDirection: 'row' },
-  column: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: 10 } });

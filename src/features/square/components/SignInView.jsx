@@ -10,7 +10,7 @@ const FIRST_SIGN_IN = {
   icon: CreditCard,
   title: 'See who has paid',
   message:
-    'Match your Square customers and see their payments on each card. Vanbook only reads from Square and never changes anything there.',
+    'Show Square payments on your customers’ cards. Vanbook never changes anything in Square.',
   buttonLabel: 'Connect Square',
 };
 

@@ -9,6 +9,7 @@ import {
 import { advanceClock, createSyncedServices } from '../../../../tests/support/squareServices';
 import { getCustomer } from '../../../database/repositories/customerRepository';
 import { insertSquareSkip } from '../../../database/repositories/squareLinkRepository';
+import { getSquareListCounts } from '../../../database/repositories/squareMatchRepository';
 
 const dana = buildCustomer({ phone: '(312) 555-0104' });
 const maeve = buildCustomer({ firstName: 'Maeve', lastName: null, phone: '(708) 555-0163' });
@@ -97,6 +98,19 @@ test.each([
   await press(`${label} Dana Whitfield`);
 
   expect(await findChip(expectedChip)).toBeOnTheScreen();
+});
+
+test('the second tap of a double tap does not act on the next row', async () => {
+  const { database } = await openSquare(await createServices());
+  await screen.findByText('Same phone');
+  const getTimeSpy = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+
+  await press('Skip Dana Whitfield');
+  await press('Skip M. O’Brien');
+  getTimeSpy.mockRestore();
+
+  expect((await getSquareListCounts(database)).skipped).toBe(1);
+  await findChip('Skipped 1');
 });
 
 test('a skip can be undone from the Skipped list', async () => {
