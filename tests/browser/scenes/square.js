@@ -54,6 +54,7 @@ function createSceneBuilder(start) {
       for (const control of controls) {
         await helpers.press(...[control].flat());
       }
+      await page.getByLabel('Loading').waitFor({ state: 'hidden' });
     },
   });
 }

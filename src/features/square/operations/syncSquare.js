@@ -37,7 +37,9 @@ async function runSyncSteps(context, connection, options) {
   const { includesCustomers, isForced, onStart, onChange } = options;
   const isDue = syncedAt => isForced || isStale(syncedAt, context.clock.getNow());
   const areCustomersDue = includesCustomers && isDue(connection.lastCustomerSyncAt);
-  if (!areCustomersDue && !isDue(connection.lastSyncAt)) {
+  // An unknown payer is a new customer, or a linked one whose id changed in a merge.
+  const hasUnknownPayers = async () => (await listUnknownPayerIds(context.database)).length > 0;
+  if (!areCustomersDue && !isDue(connection.lastSyncAt) && !(await hasUnknownPayers())) {
     return;
   }
   onStart?.();
@@ -47,8 +49,7 @@ async function runSyncSteps(context, connection, options) {
   }
   await syncPayments(context, connection.lastSyncAt);
   onChange?.();
-  // An unknown payer is a new customer, or a linked one whose id changed in a merge.
-  if ((await listUnknownPayerIds(context.database)).length > 0) {
+  if (await hasUnknownPayers()) {
     if (!areCustomersDue) {
       await syncCustomers(context);
     }

@@ -152,6 +152,19 @@ describe('customers', () => {
     expect(await getPaidMinor(services)).toBe(123);
   });
 
+  test('a failed merge lookup resumes although the payments are fresh', async () => {
+    const services = await createConnectedServices();
+    const { sendRequest } = services.square;
+    services.square.sendRequest = request =>
+      request.url.startsWith('/v2/customers/') ? { status: 500 } : sendRequest(request);
+    await expect(syncSquare(services)).rejects.toMatchObject({ code: 'SQUARE_REQUEST_FAILED' });
+    services.square.sendRequest = sendRequest;
+
+    await syncSquare(services);
+
+    expect((await getSquarePaymentSummary(services.database, 'SQ_DANA')).paymentCount).toBe(7);
+  });
+
   test('a merge of two skipped profiles stays skipped', async () => {
     const services = await createServicesWithTwoProfiles();
     await insertSquareSkip(services.database, 'A');
