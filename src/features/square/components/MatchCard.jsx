@@ -35,7 +35,7 @@ export function MatchCard({ row: profile, actions }) {
       {choosingProfileId === profile.id && (
         <ActionSheet
           title="Which customer is this?"
-          subtitle={joinPresent([`In Square: ${name}`, profile.phone, profile.email], ' · ')}
+          subtitle={joinPresent([`In Square: ${name}`, profile.phone, profile.email], '\n')}
           actions={candidates.map(candidate => ({
             key: candidate.id,
             icon: candidate.isSamePhone ? Phone : Mail,
