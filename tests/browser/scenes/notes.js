@@ -110,6 +110,7 @@ const RUNS_BY_NAME = {
     fillDisk,
     press('Save note'),
     waitForText('out of storage'),
+    page => page.locator('[aria-busy="true"]').waitFor({ state: 'detached' }),
   ),
   'editor-camera-denied': runSteps(
     configure(({ camera }) => {

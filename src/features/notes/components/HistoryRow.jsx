@@ -42,7 +42,7 @@ export const HistoryRow = memo(function HistoryRow({ note, onPress }) {
           <Icon icon={ClipboardList} size={24} color="accent" />
         </View>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, isCompact && styles.compactText]}>
         <View style={styles.titleRow}>
           <AppText variant="name" style={styles.title}>
             {title}
@@ -74,6 +74,7 @@ const useStyles = createStylesHook(({ tones }) => ({
     borderRadius: FIELD_RADIUS,
   },
   text: { flex: 1, gap: 1 },
+  compactText: { gap: 4 },
   titleRow: { flexDirection: 'row', gap: 8 },
   title: { flex: 1 },
 }));

@@ -40,6 +40,7 @@ export function NoteDateButton({ date, onChange }) {
 const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TARGET_SIZE,
+    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useProfile } from '../../../hooks/useProfile';
 import { getCustomerName } from '../../../utils/customerName';
@@ -21,6 +22,7 @@ import { OtherDraftNotice } from './OtherDraftNotice';
 /** `savedNote` is the current saved note with its photos, or null for a new note. */
 export function NoteEditor({ initialDraft, savedNote, customer, serviceTypes }) {
   const profile = useProfile();
+  const isCompact = useIsCompactLayout();
   const { formatCount, formatTimestamp } = useFormatters();
   const [state, session] = useDraftSession(initialDraft);
   const { pendingPhotoCount } = state;
@@ -31,9 +33,12 @@ export function NoteEditor({ initialDraft, savedNote, customer, serviceTypes }) 
   const leaveGuard = useLeaveGuard(state.hasChanges || pendingPhotoCount > 0);
   const { saveNote, isSaving, saveError } = useSaveNote({ session, context, leaveGuard });
 
+  const dateButton = (
+    <NoteDateButton date={values.date} onChange={date => session.updateFields({ date })} />
+  );
   const header = (
     <ScreenHeader isForm title={getCustomerName(customer)}>
-      <NoteDateButton date={values.date} onChange={date => session.updateFields({ date })} />
+      {!isCompact && dateButton}
     </ScreenHeader>
   );
   const isWaitingForPhotos = isSaving && pendingPhotoCount > 0;
@@ -62,6 +67,7 @@ export function NoteEditor({ initialDraft, savedNote, customer, serviceTypes }) 
           />
         )}
         {customer.notes ? <CustomerNotesNotice notes={customer.notes} /> : null}
+        {isCompact && dateButton}
         <NoteFields
           state={state}
           session={session}

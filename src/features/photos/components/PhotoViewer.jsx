@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { formatIsoDate, formatIsoTime } from '../../../utils/dates';
@@ -20,6 +21,7 @@ import { PhotoViewerFooter } from './PhotoViewerFooter';
 export function PhotoViewer({ photos, initialIndex, onCaptionChange, onDelete, onClose }) {
   const services = useServices();
   const toast = useToast();
+  const isCompact = useIsCompactLayout();
   const { formatDate, formatTime } = useFormatters();
   const pagerRef = useRef(null);
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
@@ -28,6 +30,7 @@ export function PhotoViewer({ photos, initialIndex, onCaptionChange, onDelete, o
   const index = Math.min(selectedIndex, photos.length - 1);
   const photo = photos[index];
   const takenAt = new Date(photo.takenAt);
+  const dateLabel = formatDate(formatIsoDate(takenAt));
   const closeSheet = () => setSheet(null);
 
   function showPhoto(newIndex) {
@@ -74,7 +77,7 @@ export function PhotoViewer({ photos, initialIndex, onCaptionChange, onDelete, o
     <>
       <MediaOverlay
         title={`Photo ${index + 1} of ${photos.length}`}
-        subtitle={`${formatDate(formatIsoDate(takenAt))} · ${formatTime(formatIsoTime(takenAt))}`}
+        subtitle={isCompact ? dateLabel : `${dateLabel} · ${formatTime(formatIsoTime(takenAt))}`}
         actions={actions}
         isCovered={sheet !== null}
         onClose={onClose}
