@@ -13,10 +13,10 @@ const LONG_HISTORY_NOTE_COUNT = 200;
 const PHOTO_COUNTS = [0, 2, 0, 1, 0];
 const JOB_KEYS = Object.keys(JOB_CONTENT);
 
-/** The generated customer with 200 notes. No other customer has this name. */
+/** The generated customer with 200 notes. It is first in the list by name. */
 export const LONG_HISTORY_CUSTOMER = {
   id: 'long-history-customer',
-  firstName: 'Abbey Court Apartments',
+  firstName: 'A1 Apartments',
   lastName: null,
 };
 
