@@ -1,5 +1,6 @@
-// Usage: node scripts/checkReleaseExport.js <directory>
-// <directory> is the output of `expo export --source-maps --dump-assetmap` for Android and iOS.
+// Usage: node scripts/checkReleaseExport.js <releaseDirectory> <sourceMapDirectory>
+// Both are outputs of `expo export` for Android and iOS: the first with --dump-assetmap, the second
+// with --source-maps.
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -8,41 +9,46 @@ const MAX_HERMES_BYTE_COUNT = 6_500_000;
 const FONT_TYPES = ['ttf', 'otf'];
 const TYPOGRAPHY_PATH = path.resolve(import.meta.dirname, '../src/theme/typography.js');
 
-// A source path is relative to the repository root. Metro's virtual modules start with NUL.
-const RELEASE_SOURCE_PREFIXES = ['/index.js', '/src/', '/node_modules/', '\0'];
+// A source path is relative to the repository root. The last two are Metro's virtual modules.
+const RELEASE_SOURCE_PREFIXES = ['/index.js', '/src/', '/node_modules/', '\0', '__prelude__'];
 
-const exportDirectory = process.argv[2];
-const readJson = name => JSON.parse(fs.readFileSync(path.join(exportDirectory, name), 'utf8'));
+const [releaseDirectory, sourceMapDirectory] = process.argv.slice(2);
 
-function listSourceProblems(bundleName) {
-  const { sources } = readJson(`${bundleName}.map`);
-  return sources
-    .filter(source => !RELEASE_SOURCE_PREFIXES.some(prefix => source.startsWith(prefix)))
-    .map(source => `${bundleName} contains ${source}, which is not release code`);
+const readJson = filePath => JSON.parse(fs.readFileSync(filePath, 'utf8'));
+
+function getBundlePath(exportDirectory, platform) {
+  const { fileMetadata } = readJson(path.join(exportDirectory, 'metadata.json'));
+  return path.join(exportDirectory, fileMetadata[platform].bundle);
 }
 
-function listSizeProblems(bundleName) {
-  const byteCount = fs.statSync(path.join(exportDirectory, bundleName)).size;
-  console.log(`${bundleName}: ${byteCount} bytes`);
-  return bundleName.endsWith('.hbc') && byteCount > MAX_HERMES_BYTE_COUNT
-    ? [`${bundleName} has ${byteCount} bytes, over MAX_HERMES_BYTE_COUNT ${MAX_HERMES_BYTE_COUNT}`]
+function listSourceProblems(platform) {
+  const { sources } = readJson(`${getBundlePath(sourceMapDirectory, platform)}.map`);
+  return sources
+    .filter(source => !RELEASE_SOURCE_PREFIXES.some(prefix => source.startsWith(prefix)))
+    .map(source => `The ${platform} bundle contains ${source}, which is not release code`);
+}
+
+function listSizeProblems(platform) {
+  const bundlePath = getBundlePath(releaseDirectory, platform);
+  const byteCount = fs.statSync(bundlePath).size;
+  const summary = `The ${platform} bundle has ${byteCount} bytes`;
+  console.log(summary);
+  return bundlePath.endsWith('.hbc') && byteCount > MAX_HERMES_BYTE_COUNT
+    ? [`${summary}, over MAX_HERMES_BYTE_COUNT ${MAX_HERMES_BYTE_COUNT}`]
     : [];
 }
 
 function listFontProblems() {
   const typographySource = fs.readFileSync(TYPOGRAPHY_PATH, 'utf8');
-  return Object.values(readJson('assetmap.json'))
-    .filter(
-      ({ type, name }) => FONT_TYPES.includes(type) && !typographySource.includes(`'${name}'`),
-    )
+  return Object.values(readJson(path.join(releaseDirectory, 'assetmap.json')))
+    .filter(({ type }) => FONT_TYPES.includes(type))
+    .filter(({ name }) => !typographySource.includes(`'${name}'`))
     .map(({ name }) => `Font ${name} is exported, but src/theme/typography.js does not use it`);
 }
 
-const { fileMetadata } = readJson('metadata.json');
-const bundleNames = PLATFORMS.map(platform => fileMetadata[platform].bundle);
 const problems = [
-  ...bundleNames.flatMap(listSourceProblems),
-  ...bundleNames.flatMap(listSizeProblems),
+  ...PLATFORMS.flatMap(listSourceProblems),
+  ...PLATFORMS.flatMap(listSizeProblems),
   ...listFontProblems(),
 ];
 problems.forEach(problem => console.error(problem));

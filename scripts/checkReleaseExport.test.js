@@ -20,7 +20,7 @@ function checkExport({ source = '/src/App.jsx', byteCount = 1, fontName = 'Monts
     fs.writeFileSync(path.join(directory, name), content);
   }
   const scriptPath = path.join(__dirname, 'checkReleaseExport.js');
-  return spawnSync(process.execPath, [scriptPath, directory], { encoding: 'utf8' });
+  return spawnSync(process.execPath, [scriptPath, directory, directory], { encoding: 'utf8' });
 }
 
 test('passes release code at the size limit', () => {
