@@ -5,9 +5,10 @@ import { launchImageLibrary } from 'react-native-image-picker';
 /**
  * @typedef {object} Gallery
  * @property {(options: {limit: number}) => Promise<{uri: string, takenAt?: string}[]>} pickImages
- *   Opens the system photo picker, which needs no permission. Resolves with temporary copies that
- *   the caller deletes, or with [] on cancel. Older Android versions ignore `limit`. `takenAt` is
- *   an ISO timestamp, present only on Android and only for an image with an EXIF date.
+ *   Opens the system photo picker, which needs no permission. Resolves with copies, in the cache on
+ *   Android and in the temporary directory on iOS, or with [] on cancel. Older Android versions
+ *   ignore `limit`. `takenAt` is an ISO timestamp, present only on Android and only for an image
+ *   with an EXIF date.
  */
 
 const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';

@@ -13,17 +13,17 @@ async function shareReport({ openCustomer, press, services }, configureServices)
 
 export const scenes = [
   {
-    name: 'business-details-empty',
+    name: 'business-details',
     scenario: 'empty',
     run: (page, helpers) => openBusinessDetails(helpers),
   },
   {
-    name: 'business-details-filled',
+    name: 'business-details-empty',
     scenario: 'empty',
     async run(page, helpers) {
       await openBusinessDetails(helpers);
-      await helpers.fill('Business name', 'Reyes Plumbing & Heating');
-      await helpers.fill('Business phone', '(312) 555-0142');
+      await helpers.fill('Business phone', '');
+      await helpers.fill('Business name', '');
     },
   },
   {

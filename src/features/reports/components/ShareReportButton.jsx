@@ -8,13 +8,15 @@ import { useShareReportMutation } from '../api/reportsApi';
 
 export function ShareReportButton({ noteId }) {
   const { formatCount } = useFormatters();
-  const [shareReport, { data, error, isLoading }] = useShareReportMutation();
+  const [shareReport, { data, error, isLoading, reset }] = useShareReportMutation();
+  const dismissal = { label: 'Dismiss', onPress: reset };
   return (
     <View style={styles.container}>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error} dismissal={dismissal} />
       {data?.omittedPhotoCount > 0 && (
         <Notice
           tone="warning"
+          dismissal={dismissal}
           message={`The report leaves out ${formatCount(data.omittedPhotoCount, 'photo')} that couldn’t be opened.`}
         />
       )}
