@@ -1,8 +1,9 @@
 import { createUnopenedTestServices } from '../../tests/support/testServices';
 import { createPhoneServices } from './createPhoneServices';
 
-// These two throw on import without their native code.
+// These throw on import without their native code.
 jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('expo-contacts', () => ({ ContactField: {} }));
 jest.mock('expo-sqlite', () => ({}));
 
 const listMethodPaths = services =>
