@@ -15,7 +15,7 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.trackOn]}>
-          <View style={styles.thumb} />
+          <View style={[styles.thumb, value && styles.thumbOn]} />
         </View>
       }
     />
@@ -23,7 +23,21 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  track: { width: 52, padding: 3, borderRadius: PILL_RADIUS, backgroundColor: colors.inputBorder },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
-  thumb: { width: 25, height: 25, borderRadius: PILL_RADIUS, backgroundColor: colors.surface },
+  track: {
+    width: 52,
+    height: 32,
+    justifyContent: 'center',
+    borderRadius: PILL_RADIUS,
+    borderWidth: 2,
+    borderColor: colors.inputBorder,
+  },
+  trackOn: { alignItems: 'flex-end', borderColor: colors.accent, backgroundColor: colors.accent },
+  thumb: {
+    width: 18,
+    height: 18,
+    margin: 5,
+    borderRadius: PILL_RADIUS,
+    backgroundColor: colors.inputBorder,
+  },
+  thumbOn: { width: 26, height: 26, margin: 1, backgroundColor: colors.surface },
 }));

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { createStylesHook } from '../theme/createStylesHook';
 import { CARD_RADIUS, GUTTER, MIN_TARGET_SIZE } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -15,6 +16,7 @@ const BOTTOM_OFFSET = 88;
 /** The props are those that react-native-toast-message passes to a custom toast. */
 function ToastContent({ type, text1, props: { action }, isVisible, hide }) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const isError = type === 'error';
 
   function handleActionPress() {
@@ -36,7 +38,11 @@ function ToastContent({ type, text1, props: { action }, isVisible, hide }) {
         {text1}
       </AppText>
       {action && (
-        <Touchable aria-label={action.label} onPress={handleActionPress} style={styles.action}>
+        <Touchable
+          aria-label={action.label}
+          onPress={handleActionPress}
+          style={[styles.action, isCompact && styles.stackedAction]}
+        >
           <AppText variant="nameSmall" color="accentOnPanel">
             {action.label}
           </AppText>
@@ -60,8 +66,9 @@ const useStyles = createStylesHook(({ colors, borderWidth }) => ({
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    columnGap: 10,
     marginHorizontal: GUTTER,
     paddingHorizontal: GUTTER,
     borderRadius: CARD_RADIUS,
@@ -76,4 +83,5 @@ const useStyles = createStylesHook(({ colors, borderWidth }) => ({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
+  stackedAction: { width: '100%', marginTop: -16 },
 }));

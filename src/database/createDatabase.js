@@ -1,6 +1,9 @@
 import { createSerialQueue } from '../utils/async';
 import { migrateDatabase } from './migrations';
 
+// Without a limit the WAL file keeps the size of the largest transaction, such as a restore.
+const MAX_IDLE_WAL_BYTE_SIZE = 8 * 1024 * 1024;
+
 /**
  * @typedef {object} DatabaseDriver
  * @property {() => Promise<object>} openConnection Resolves with an expo-sqlite connection, of
@@ -48,7 +51,9 @@ async function openMigratedConnection(driver) {
     );
     await migrateDatabase(currentVersion, task => runInTransaction(connection, task));
     // This writes to the file, so it follows the version check in migrateDatabase.
-    await connection.execAsync('PRAGMA journal_mode = WAL');
+    await connection.execAsync(
+      `PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = ${MAX_IDLE_WAL_BYTE_SIZE}`,
+    );
     return connection;
   } catch (error) {
     await connection.closeAsync();

@@ -6,7 +6,6 @@ import { CUSTOMER_IMPORT_ROUTES } from '../features/customerImport/routes';
 import { CUSTOMER_ROUTES } from '../features/customers/routes';
 import { NOTE_ROUTES } from '../features/notes/routes';
 import { OnboardingScreen } from '../features/onboarding/screens/OnboardingScreen';
-import { PHOTO_ROUTES } from '../features/photos/routes';
 import { REPORT_ROUTES } from '../features/reports/routes';
 import { SERVICE_TYPE_ROUTES } from '../features/serviceTypes/routes';
 import { SETTINGS_ROUTES } from '../features/settings/routes';
@@ -22,7 +21,6 @@ const MAIN_ROUTES = [
   { name: 'Home', component: HomeScreen },
   ...CUSTOMER_ROUTES,
   ...NOTE_ROUTES,
-  ...PHOTO_ROUTES,
   ...SERVICE_TYPE_ROUTES,
   ...SETTINGS_ROUTES,
   ...BACKUP_ROUTES,

@@ -18,8 +18,8 @@ export function getChunkEndCursor(database, cursor, noteCount) {
 
 const TERM_CONDITION = `(
   instr(note.searchText, ?)
+  OR instr(note.captionSearchText, ?)
   OR note.serviceTypeId IN (SELECT value FROM json_each(?))
-  OR EXISTS (SELECT 1 FROM photo WHERE photo.noteId = note.id AND instr(photo.searchText, ?))
 )`;
 
 /**
@@ -40,7 +40,7 @@ export function listMatchingNotes(database, { terms, startCursor, endCursor, lim
     [
       ...getCursorParameters(startCursor),
       ...getCursorParameters(endCursor ?? OLDEST_CURSOR),
-      ...terms.flatMap(({ text, serviceTypeIds }) => [text, JSON.stringify(serviceTypeIds), text]),
+      ...terms.flatMap(({ text, serviceTypeIds }) => [text, text, JSON.stringify(serviceTypeIds)]),
       limit,
     ],
   );

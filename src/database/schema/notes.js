@@ -1,3 +1,11 @@
+/** `photo` is the SQL alias of a photo row: NEW or OLD. */
+function refreshCaptionSearchText(photo) {
+  return `
+    UPDATE serviceNote SET captionSearchText = coalesce(
+      (SELECT group_concat(searchText, ' ') FROM photo WHERE noteId = ${photo}.noteId), ''
+    ) WHERE id = ${photo}.noteId;`;
+}
+
 export const NOTE_SCHEMA = `
 CREATE TABLE serviceNote (
   id TEXT PRIMARY KEY NOT NULL,
@@ -12,12 +20,15 @@ CREATE TABLE serviceNote (
   createdAt TEXT NOT NULL,
   updatedAt TEXT NOT NULL,
   searchText TEXT NOT NULL, -- Normalized body.
+  captionSearchText TEXT NOT NULL DEFAULT '', -- The searchText of its photos, kept by triggers.
   body TEXT NOT NULL,
   checklist TEXT NOT NULL -- JSON array of { label, done }.
 );
 CREATE INDEX serviceNoteByCustomer ON serviceNote (customerId, date, createdAt, id);
 CREATE INDEX serviceNoteByType ON serviceNote (serviceTypeId, customerId, date, createdAt, id);
-CREATE INDEX serviceNoteByDate ON serviceNote (date, createdAt, id);
+-- Holds every searched column, so that a note search reads the index only.
+CREATE INDEX serviceNoteByDate
+  ON serviceNote (date, createdAt, id, serviceTypeId, searchText, captionSearchText);
 
 CREATE TABLE photo (
   id TEXT PRIMARY KEY NOT NULL,
@@ -35,6 +46,16 @@ CREATE TABLE photo (
   searchText TEXT NOT NULL -- Normalized caption.
 );
 CREATE INDEX photoByNote ON photo (noteId, position);
+
+CREATE TRIGGER refreshCaptionsAfterPhotoInsert AFTER INSERT ON photo WHEN NEW.searchText != ''
+BEGIN ${refreshCaptionSearchText('NEW')} END;
+
+CREATE TRIGGER refreshCaptionsAfterPhotoUpdate AFTER UPDATE OF searchText ON photo
+WHEN OLD.searchText != NEW.searchText
+BEGIN ${refreshCaptionSearchText('NEW')} END;
+
+CREATE TRIGGER refreshCaptionsAfterPhotoDelete AFTER DELETE ON photo WHEN OLD.searchText != ''
+BEGIN ${refreshCaptionSearchText('OLD')} END;
 
 -- A restore fills a staging directory and makes it current in the commit that replaces the rows.
 CREATE TABLE photoDirectory (

@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { getCustomerName } from '../../../utils/customerName';
+import { getServiceName } from '../../../utils/serviceName';
 import { joinPresent } from '../../../utils/text';
 import { getNoteSearchTerms, getSnippet, markMatchingWords } from '../utils/searchSnippets';
 
@@ -28,7 +29,7 @@ export const NoteMatchRow = memo(function NoteMatchRow({ note, query }) {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const terms = getNoteSearchTerms(query);
-  const title = note.serviceName ?? 'Service';
+  const title = getServiceName(note);
   const subtitle = `${getCustomerName(note)} · ${formatDate(note.date)}`;
   const snippet = getSnippet(note, terms);
 

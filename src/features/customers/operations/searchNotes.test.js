@@ -6,6 +6,7 @@ import {
   insertRecords,
 } from '../../../../tests/support/records';
 import { createTestServices } from '../../../../tests/support/testServices';
+import { replaceNotePhotos } from '../../../database/repositories/photoRepository';
 import { addCalendarDays } from '../../../utils/dates';
 import { NOTES_PER_CHUNK, searchNotes } from './searchNotes';
 
@@ -45,6 +46,33 @@ describe('matching', () => {
     ['nothing for a query without terms', "''", []],
   ])('matches %s', async (_, query, expectedIds) => {
     expect(getIds(await searchNotes(services, { query }))).toEqual(expectedIds);
+  });
+});
+
+describe('after a photo changes', () => {
+  const note = buildNote(customer);
+
+  async function createServicesWithCaption() {
+    const services = await createTestServices();
+    const photo = await createPhoto(services, note, { caption: 'Grease trap' });
+    await insertRecords(services, { customers: [customer], notes: [note], photos: [photo] });
+    return { services, photo };
+  }
+
+  test('matches an edited caption', async () => {
+    const { services, photo } = await createServicesWithCaption();
+
+    await replaceNotePhotos(services.database, note.id, [{ ...photo, caption: 'Cleanout' }]);
+
+    expect(getIds(await searchNotes(services, { query: 'cleanout' }))).toEqual([note.id]);
+  });
+
+  test('does not match the caption of a deleted photo', async () => {
+    const { services } = await createServicesWithCaption();
+
+    await replaceNotePhotos(services.database, note.id, []);
+
+    expect(await searchNotes(services, { query: 'grease' })).toEqual([]);
   });
 });
 

@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { TabHeader } from '../../../components/TabHeader';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { CARD_GAP, GUTTER } from '../../../theme/metrics';
 import { useCountCustomersQuery } from '../api/customersApi';
 import { CustomerList } from '../components/CustomerList';
@@ -14,6 +15,7 @@ import { NoCustomersState } from '../components/NoCustomersState';
 
 export function CustomersTab() {
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   const { formatCount } = useFormatters();
   const { data: customerCount } = useCountCustomersQuery();
   const [searchText, setSearchText] = useState('');
@@ -34,7 +36,7 @@ export function CustomersTab() {
       <View style={styles.search}>
         <SearchField
           label="Search customers and jobs"
-          placeholder="Name, phone, address or job"
+          placeholder={isCompact ? 'Search' : 'Name, phone, address or job'}
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -19,7 +19,7 @@ const DISCLOSURES = [
   {
     icon: Calendar,
     title: 'Calendar reminders',
-    text: 'Each one holds the service and the customer’s name. Your calendar may sync it to its own account.',
+    text: 'Each one holds the service, the customer’s name and a random reference. Your calendar may sync it to its own account.',
   },
   {
     icon: Share,
