@@ -4,6 +4,7 @@ import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { createStylesHook } from '../theme/createStylesHook';
 import { CARD_GAP, GUTTER } from '../theme/metrics';
@@ -24,6 +25,7 @@ export function Sheet({ title, subtitle, onClose, children }) {
   useAndroidBack(true, () => onClose?.());
   useEffect(() => {
     Keyboard.dismiss();
+    Toast.hide();
   }, []);
 
   return (

@@ -7,7 +7,7 @@ const TIME = { hour: 'numeric', minute: '2-digit' };
 // Constructing an Intl formatter takes milliseconds on Hermes, so each one is built once.
 const intlFormatters = new Map();
 
-function getIntlFormatter(Formatter, locale, options) {
+export function getIntlFormatter(Formatter, locale, options) {
   const cacheKey = `${Formatter.name} ${locale} ${JSON.stringify(options)}`;
   if (!intlFormatters.has(cacheKey)) {
     intlFormatters.set(cacheKey, new Formatter(locale, options));

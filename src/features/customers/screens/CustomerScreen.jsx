@@ -2,15 +2,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useGetCustomerQuery } from '../../../store/customerApi';
 import { CARD_GAP } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/ThemeProvider';
 import { CalendarSyncNotice } from '../../calendar/components/CalendarSyncNotice';
 import { CustomerDueList } from '../../due/components/CustomerDueList';
 import { ServiceHistoryList } from '../../notes/components/ServiceHistoryList';
@@ -24,10 +24,9 @@ import { DeleteCustomerSheet } from '../components/DeleteCustomerSheet';
 /** The customer card. Route param: `customerId`. */
 export function CustomerScreen({ navigation, route }) {
   const { customerId } = route.params;
-  const { colors } = useTheme();
   const customerQuery = useGetCustomerQuery(customerId);
   const customer = customerQuery.currentData;
-  const paymentRefresh = usePaymentRefresh(customer ?? undefined);
+  const refreshControl = useRefreshControl(usePaymentRefresh(customer));
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
   if (!customer) {
@@ -65,15 +64,6 @@ export function CustomerScreen({ navigation, route }) {
       <TransactionsSection customer={customer} />
     </View>
   );
-  const refreshControl = paymentRefresh ? (
-    <RefreshControl
-      refreshing={paymentRefresh.isRefreshing}
-      onRefresh={paymentRefresh.refresh}
-      tintColor={colors.accent}
-      colors={[colors.accent]}
-      progressBackgroundColor={colors.surface}
-    />
-  ) : undefined;
 
   return (
     <Screen hasOwnScroll header={header} footer={footer}>
