@@ -47,6 +47,9 @@ export function createMemoryFiles(faults) {
         listDescendantUris(directoryUri).map(uri => uri.slice(directoryUri.length).split('/')[1]),
       ),
     ],
+    async listNamesAsync(uri) {
+      return this.listNames(uri);
+    },
     getFileInfo(uri) {
       const file = filesByUri.get(uri);
       return file ? { byteSize: file.bytes.length, modifiedAtMs: file.modifiedAtMs } : null;

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 /**
  * Every method that does not return a Promise blocks the JavaScript thread. A method throws for a
@@ -102,6 +103,8 @@ export function createFiles() {
     createDirectory: uri => new Directory(uri).create({ intermediates: true, idempotent: true }),
     // info() is one native call, whereas list() constructs a native object for each entry.
     listNames: uri => new Directory(uri).info().files ?? [],
+    // Directory.list() and info() block the JavaScript thread while they visit every file.
+    listNamesAsync: async uri => (new Directory(uri).exists ? readDirectoryAsync(uri) : []),
     getFileInfo,
     getMd5,
     getAvailableByteCount: () => Paths.availableDiskSpace,
