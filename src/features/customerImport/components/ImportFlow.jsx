@@ -3,6 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
 import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { Screen } from '../../../components/Screen';
@@ -58,7 +59,11 @@ export function ImportFlow({
   const customerCount = formatCount(customers.length, 'customer');
   const footer = rows && (
     <>
-      <ErrorNotice error={error} tone={error?.code === 'CANCELLED' ? 'accent' : 'danger'} />
+      {error?.code === 'CANCELLED' ? (
+        <Notice message="Import cancelled. Nobody was added." />
+      ) : (
+        <ErrorNotice error={error} />
+      )}
       <Button
         label={customers.length > 0 ? `Import ${customerCount}` : 'Tick who to import'}
         disabled={customers.length === 0}

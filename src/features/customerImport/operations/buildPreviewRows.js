@@ -1,11 +1,11 @@
 import { listCustomersForMatching } from '../../../database/repositories/customerImportRepository';
 import { getCustomerName } from '../../../utils/customerName';
 import { MAX_LONG_TEXT_LENGTH } from '../../../utils/limits';
+import { createSubtask, mapWithProgress } from '../../../utils/tasks';
 import { normalizeSearchText, splitWords } from '../../../utils/text';
 import { buildImportedCustomer } from '../utils/buildImportedCustomer';
 import { mergeContactDetails } from '../utils/contactDetails';
 import { createMatchKeyReader } from '../utils/createMatchKeyReader';
-import { createSubtask, forEachChunk } from './chunkedTasks';
 
 const LONG_NOTES_REASON = `Notes are longer than ${MAX_LONG_TEXT_LENGTH.toLocaleString('en-US')} characters`;
 
@@ -13,12 +13,16 @@ function getNameKey(customer) {
   return splitWords(customer.sortName ?? normalizeSearchText(getCustomerName(customer))).join(' ');
 }
 
-function addToGroup(groups, customer) {
-  const nameKey = getNameKey(customer);
-  if (!groups.has(nameKey)) {
-    groups.set(nameKey, []);
-  }
-  groups.get(nameKey).push(customer);
+async function groupByName(customers, task) {
+  const groups = new Map();
+  const nameKeys = await mapWithProgress(customers, getNameKey, task);
+  nameKeys.forEach((nameKey, index) => {
+    if (!groups.has(nameKey)) {
+      groups.set(nameKey, []);
+    }
+    groups.get(nameKey).push(customers[index]);
+  });
+  return groups;
 }
 
 function mergeCustomers(duplicates) {
@@ -76,23 +80,15 @@ function compareNamesakes(imported, stored, regionCode) {
  * Resolves with rows in name order: `{ key, status: 'new' | 'existing', customer }`, or
  * `{ key, status: 'skipped', rowNumber, text, reason }`.
  */
-export async function buildPreviewRows({ database, regionCode }, customers, task = {}) {
+export async function buildPreviewRows({ database, regionCode }, customers, task) {
   const storedCustomers = await listCustomersForMatching(database);
-  const storedByName = new Map();
-  const importedByName = new Map();
-  await forEachChunk(storedCustomers, createSubtask(task, 0, 0.1), chunk =>
-    chunk.forEach(customer => addToGroup(storedByName, customer)),
+  const storedByName = await groupByName(storedCustomers, createSubtask(task, 0, 0.1));
+  const importedByName = await groupByName(customers, createSubtask(task, 0.1, 0.3));
+  const rowGroups = await mapWithProgress(
+    [...importedByName.keys()].sort(),
+    nameKey =>
+      compareNamesakes(importedByName.get(nameKey), storedByName.get(nameKey) ?? [], regionCode),
+    createSubtask(task, 0.3, 1),
   );
-  await forEachChunk(customers, createSubtask(task, 0.1, 0.3), chunk =>
-    chunk.forEach(customer => addToGroup(importedByName, customer)),
-  );
-
-  const rows = [];
-  function addRows(nameKey) {
-    const stored = storedByName.get(nameKey) ?? [];
-    rows.push(...compareNamesakes(importedByName.get(nameKey), stored, regionCode));
-  }
-  const nameKeys = [...importedByName.keys()].sort();
-  await forEachChunk(nameKeys, createSubtask(task, 0.3, 1), chunk => chunk.forEach(addRows));
-  return rows;
+  return rowGroups.flat();
 }

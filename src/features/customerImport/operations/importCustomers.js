@@ -5,10 +5,13 @@ import {
 } from '../../../database/repositories/customerRepository';
 import { buildNoteRow, insertNoteRows } from '../../../database/repositories/noteRepository';
 import { getProfile } from '../../../database/repositories/profileRepository';
+import { splitIntoChunks } from '../../../utils/arrays';
 import { formatIsoDate } from '../../../utils/dates';
 import { getDefaultNextDueDate } from '../../../utils/dueDates';
+import { createSubtask, mapWithProgress } from '../../../utils/tasks';
 import { getLastServiceDate } from '../utils/serviceDates';
-import { createSubtask, forEachChunk } from './chunkedTasks';
+
+const RECORDS_PER_INSERT = 100;
 
 function buildImportedNote(id, customer, date, profile) {
   return {
@@ -47,16 +50,22 @@ async function buildRecords(services, { customers, dateOrder, now }, task) {
     };
   }
 
-  const records = [];
-  await forEachChunk(customers, task, chunk => records.push(...chunk.map(buildRecord)));
-  return records;
+  return mapWithProgress(customers, buildRecord, task);
+}
+
+async function insertRecords(transaction, records) {
+  await insertCustomerRows(
+    transaction,
+    records.map(record => record.customerRow),
+  );
+  await insertNoteRows(transaction, records.map(record => record.noteRow).filter(Boolean));
 }
 
 /**
  * Adds `customers` from a preview in one transaction. With a `dateOrder`, each last service date
  * becomes a note. Resolves with the receipt that undoImport takes.
  */
-export async function importCustomers(services, { customers, dateOrder, task = {} }) {
+export async function importCustomers(services, { customers, dateOrder, task }) {
   const now = services.clock.getNow();
   const records = await buildRecords(
     services,
@@ -64,13 +73,11 @@ export async function importCustomers(services, { customers, dateOrder, task = {
     createSubtask(task, 0, 0.7),
   );
   await services.database.runTransaction(transaction =>
-    forEachChunk(records, createSubtask(task, 0.7, 1), async chunk => {
-      await insertCustomerRows(
-        transaction,
-        chunk.map(record => record.customerRow),
-      );
-      await insertNoteRows(transaction, chunk.map(record => record.noteRow).filter(Boolean));
-    }),
+    mapWithProgress(
+      splitIntoChunks(records, RECORDS_PER_INSERT),
+      chunk => insertRecords(transaction, chunk),
+      createSubtask(task, 0.7, 1),
+    ),
   );
   return {
     importedAt: now.toISOString(),
