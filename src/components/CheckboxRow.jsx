@@ -3,6 +3,7 @@ import { useServices } from '../hooks/useServices';
 import { joinPresent } from '../utils/text';
 import { AppText } from './AppText';
 import { Checkbox } from './Checkbox';
+import { DetailText } from './DetailText';
 import { Touchable } from './Touchable';
 
 export function CheckboxRow({ label, detail, isChecked, onChange }) {
@@ -24,11 +25,7 @@ export function CheckboxRow({ label, detail, isChecked, onChange }) {
       <Checkbox isChecked={isChecked} />
       <View style={styles.text}>
         <AppText>{label}</AppText>
-        {detail ? (
-          <AppText variant="detail" color="textMuted">
-            {detail}
-          </AppText>
-        ) : null}
+        <DetailText text={detail} />
       </View>
     </Touchable>
   );

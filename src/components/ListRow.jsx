@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { joinPresent } from '../utils/text';
 import { AppText } from './AppText';
+import { DetailText } from './DetailText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
@@ -19,11 +20,7 @@ export function ListRow({ icon, tone, title, subtitle, trailing = CHEVRON, ...to
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText color={tone === 'danger' ? 'danger' : 'text'}>{title}</AppText>
-        {subtitle ? (
-          <AppText variant="detail" color="textMuted">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <DetailText text={subtitle} />
       </View>
       {trailing}
     </Touchable>

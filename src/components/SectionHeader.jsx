@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
+import { DetailText } from './DetailText';
 
 export function SectionHeader({ title, detail, style }) {
   return (
@@ -7,11 +8,7 @@ export function SectionHeader({ title, detail, style }) {
       <AppText role="heading" variant="section" style={styles.title}>
         {title}
       </AppText>
-      {detail ? (
-        <AppText variant="detail" color="textMuted">
-          {detail}
-        </AppText>
-      ) : null}
+      <DetailText text={detail} />
     </View>
   );
 }

@@ -9,14 +9,17 @@ import { useAndroidBack } from '../hooks/useAndroidBack';
 import { createStylesHook } from '../theme/createStylesHook';
 import { CARD_GAP, GUTTER } from '../theme/metrics';
 import { AppText } from './AppText';
+import { DetailText } from './DetailText';
 import { useSheetRegistration } from './SheetHost';
+import { SheetPanel } from './SheetPanel';
 
 const ANIMATION_DURATION_MS = 200;
 
 /**
- * A bottom sheet, open while mounted. Tapping outside and Android back call `onClose`; without it
- * the sheet cannot be dismissed. `children` render outside the navigator, so they cannot call
- * useNavigation, and a text input among them must keep its value in its own component's state.
+ * A bottom sheet, open while mounted. Tapping outside, dragging down and Android back call
+ * `onClose`; without it the sheet cannot be dismissed. `children` render outside the navigator, so
+ * they cannot call useNavigation, and a text input among them must keep its value in its own
+ * component's state.
  */
 export function Sheet({ title, subtitle, onClose, children }) {
   const styles = useStyles();
@@ -41,28 +44,24 @@ export function Sheet({ title, subtitle, onClose, children }) {
           style={[styles.frame, { paddingTop: insets.top + GUTTER }]}
         >
           <Animated.View
-            role="dialog"
-            aria-label={title}
             entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
             style={styles.sheet}
           >
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
-            >
-              <View>
-                <AppText role="heading" variant="heading">
-                  {title}
-                </AppText>
-                {subtitle ? (
-                  <AppText variant="detail" color="textMuted">
-                    {subtitle}
+            <SheetPanel label={title} onClose={onClose}>
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+              >
+                <View>
+                  <AppText role="heading" variant="heading">
+                    {title}
                   </AppText>
-                ) : null}
-              </View>
-              {children}
-            </ScrollView>
+                  <DetailText text={subtitle} />
+                </View>
+                {children}
+              </ScrollView>
+            </SheetPanel>
           </Animated.View>
         </KeyboardAvoidingView>
       </View>
@@ -70,7 +69,7 @@ export function Sheet({ title, subtitle, onClose, children }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors, surface }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   fill: { flex: 1 },
   scrim: {
     position: 'absolute',
@@ -81,14 +80,6 @@ const useStyles = createStylesHook(({ colors, surface }) => ({
     backgroundColor: colors.scrim,
   },
   frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  sheet: {
-    ...surface,
-    flexShrink: 1,
-    overflow: 'hidden',
-    borderBottomWidth: 0,
-    borderTopLeftRadius: 24,
-    borderTopRightRadius: 24,
-    backgroundColor: colors.background,
-  },
-  content: { gap: CARD_GAP, paddingHorizontal: GUTTER, paddingTop: 24 },
+  sheet: { flexShrink: 1 },
+  content: { gap: CARD_GAP, paddingHorizontal: GUTTER },
 }));

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../theme/metrics';
 import { AppText } from './AppText';
+import { DetailText } from './DetailText';
 
 export function TabHeader({ title, subtitle }) {
   return (
@@ -8,11 +9,7 @@ export function TabHeader({ title, subtitle }) {
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      {subtitle ? (
-        <AppText variant="detail" color="textMuted">
-          {subtitle}
-        </AppText>
-      ) : null}
+      <DetailText text={subtitle} />
     </View>
   );
 }
