@@ -10,6 +10,14 @@ export function updateSquareConnection(database, changes) {
   return updateRow(database, 'squareConnection', 1, changes);
 }
 
+/** Changes nothing when `revision` is no longer the current one. */
+export async function markReconnectRequired(database, revision) {
+  await database.run(
+    "UPDATE squareConnection SET status = 'reconnectRequired' WHERE revision = ?",
+    [revision],
+  );
+}
+
 /** Stops the writes of any sync that is in progress. */
 export async function incrementSquareRevision(database) {
   await database.run('UPDATE squareConnection SET revision = revision + 1');

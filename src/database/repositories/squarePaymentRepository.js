@@ -23,7 +23,10 @@ export function listSquarePaymentPage(database, squareCustomerId, pageIndex) {
   return listPayments(database, squareCustomerId, getPageParameters(pageIndex));
 }
 
-/** Each of `totals` is the completed payments in one currency, less their refunds. */
+/**
+ * Each of `totals` is the completed payments in one currency, less their refunds. `isUnlisted` is
+ * true for a profile that was deleted or belongs to another merchant.
+ */
 export async function getSquarePaymentSummary(database, squareCustomerId) {
   const currencyRows = await database.getAll(
     `SELECT currency, count(*) AS paymentCount,
@@ -31,7 +34,12 @@ export async function getSquarePaymentSummary(database, squareCustomerId) {
      FROM ${CUSTOMER_PAYMENTS} GROUP BY currency ORDER BY paymentCount DESC, currency`,
     [squareCustomerId, squareCustomerId],
   );
+  const unlistedRow = await database.getFirst(
+    'SELECT id FROM squareUnlistedCustomer WHERE id = ?',
+    [squareCustomerId],
+  );
   return {
+    isUnlisted: Boolean(unlistedRow),
     paymentCount: currencyRows.reduce((sum, row) => sum + row.paymentCount, 0),
     totals: currencyRows.map(({ currency, paidMinor }) => ({ currency, paidMinor })),
     latestPayments: await listPayments(database, squareCustomerId, [LATEST_PAYMENT_COUNT, 0]),

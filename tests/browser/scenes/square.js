@@ -106,6 +106,7 @@ export const scenes = [
   createReviewScene('only-in-square', ['Only in Square', 'radio']),
   createReviewScene('import-all', ['Only in Square', 'radio'], 'Import all'),
   createReviewScene('skipped', 'Skip Amir', ['Skipped', 'radio']),
+  createReviewScene('skipped-empty', ['Skipped', 'radio']),
   createReviewScene('linked-empty', ['Linked', 'radio']),
   createReviewScene('disconnect', 'Disconnect'),
   createConfirmedScene('ambiguous'),
@@ -116,6 +117,31 @@ export const scenes = [
   createCardScene('card-error', { mode: 'error' }, 'Square had a problem'),
   createCardScene('card-reconnect', { mode: 'revoked' }, 'Reconnect Square'),
   createCardScene('card-no-payments', { name: 'Amir Rahimi' }, 'No Square payments'),
+  {
+    name: 'card-disconnected',
+    async run(page, helpers) {
+      await confirmAll(helpers);
+      await helpers.press('Disconnect');
+      await helpers.press('Disconnect Square');
+      await helpers.press('Back');
+      await helpers.openTab('Customers');
+      await helpers.openCustomer('Amir Rahimi');
+      await helpers.getControl('Square is not connected').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'import-progress',
+    async run(page, helpers) {
+      await connect(helpers);
+      await helpers.press('Only in Square', 'radio');
+      await helpers.press('Import all');
+      await helpers.services.evaluate(({ faults }) => {
+        faults.pendingReadPattern = /FROM squareCustomer/;
+      });
+      await helpers.press('Import customers');
+      await helpers.waitForText('Importing customers');
+    },
+  },
   {
     name: 'transactions',
     async run(page, helpers) {

@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../../../utils/async';
 import { serializeError } from '../../../utils/errors';
 import { syncSquare } from '../operations/syncSquare';
 import { invalidateSquareData } from './squareApi';
@@ -7,14 +8,17 @@ const IDLE_STATE = { isSyncing: false, error: null };
 function createSyncRunner(store, services) {
   const listeners = new Set();
   let state = IDLE_STATE;
-  let activeSync = null;
+  const enqueue = createSerialQueue();
+  let nextSync = null;
 
   function setState(nextState) {
     state = nextState;
     listeners.forEach(listener => listener());
   }
 
-  async function performSync(options) {
+  async function startNextSync() {
+    const { options } = nextSync;
+    nextSync = null;
     try {
       await syncSquare(services, {
         ...options,
@@ -35,15 +39,16 @@ function createSyncRunner(store, services) {
       return () => listeners.delete(listener);
     },
 
-    /** Starts a sync with the `options` of syncSquare, or joins the active one. Never rejects. */
-    runSync(options) {
-      activeSync ??= performSync(options).finally(() => {
-        activeSync = null;
-      });
-      return activeSync;
+    /**
+     * Syncs after the active sync, which may have other options or an earlier revision. Calls that
+     * wait together share one sync with all of their options. Never rejects.
+     */
+    runSync({ includesCustomers, isForced }) {
+      nextSync ??= { options: {}, completion: enqueue(startNextSync) };
+      nextSync.options.includesCustomers ||= includesCustomers;
+      nextSync.options.isForced ||= isForced;
+      return nextSync.completion;
     },
-
-    waitUntilIdle: () => activeSync ?? Promise.resolve(),
   };
 }
 

@@ -7,13 +7,22 @@ const TOKEN_URL = '/oauth2/token';
 /** Obtains, stores and refreshes the OAuth tokens. They exist only in the secure store. */
 export function createTokenManager({ square, secureStore }) {
   let pendingRefresh = null;
-  // Incremented by sign-in and sign-out, so that a refresh that began earlier stores nothing.
+  // Incremented by sign-in and sign-out, so that a request that began earlier stores nothing.
   let sessionNumber = 0;
 
+  function assertSession(expectedSessionNumber) {
+    if (sessionNumber !== expectedSessionNumber) {
+      throw createSquareError('SQUARE_SUPERSEDED', `The session ended during POST ${TOKEN_URL}`);
+    }
+  }
+
   /** Resolves with the new tokens, or with null when Square refuses `grant`. */
-  async function requestTokens(grant) {
-    const data = { client_id: square.clientId, ...grant };
-    const response = await sendWithBackoff(square, { method: 'POST', url: TOKEN_URL, data });
+  async function requestTokens(grant, initialSessionNumber) {
+    const response = await sendWithBackoff(square, () => {
+      assertSession(initialSessionNumber);
+      return { method: 'POST', url: TOKEN_URL, data: { client_id: square.clientId, ...grant } };
+    });
+    assertSession(initialSessionNumber);
     if (response.status === 400 || response.status === 401) {
       return null;
     }
@@ -46,21 +55,15 @@ export function createTokenManager({ square, secureStore }) {
     const initialSessionNumber = sessionNumber;
     const { accessToken, refreshToken } = await readTokens();
     if (accessToken !== rejectedAccessToken) {
-      return accessToken;
+      return;
     }
-    const tokens = await requestTokens({
-      grant_type: 'refresh_token',
-      refresh_token: refreshToken,
-    });
-    if (sessionNumber !== initialSessionNumber) {
-      throw createSquareError('SQUARE_SYNC_SUPERSEDED', 'The session ended during a refresh');
-    }
+    const grant = { grant_type: 'refresh_token', refresh_token: refreshToken };
+    const tokens = await requestTokens(grant, initialSessionNumber);
     if (!tokens) {
       await deleteTokens();
       throw createSquareError('SQUARE_RECONNECT_REQUIRED', `${TOKEN_URL} refused refresh_token`);
     }
     await writeTokens(tokens);
-    return tokens.accessToken;
   }
 
   return {
@@ -70,12 +73,13 @@ export function createTokenManager({ square, secureStore }) {
 
     /** Stores the tokens for an authorization `code`, and resolves with the merchant id. */
     async exchangeCode({ code, codeVerifier }) {
-      const tokens = await requestTokens({
+      const grant = {
         grant_type: 'authorization_code',
         code,
         code_verifier: codeVerifier,
         redirect_uri: square.redirectUrl,
-      });
+      };
+      const tokens = await requestTokens(grant, sessionNumber);
       if (!tokens) {
         throw createSquareError('SQUARE_SIGN_IN_FAILED', `${TOKEN_URL} refused the code`);
       }

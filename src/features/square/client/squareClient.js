@@ -10,18 +10,17 @@ function createSquareClient(services) {
 
   /** Resolves with the response. Status 401 causes one refresh and one retry. */
   async function sendGetRequest(url, params) {
-    const sendWithToken = accessToken =>
-      sendWithBackoff(services.square, {
-        method: 'GET',
-        url,
-        params,
-        headers: { Authorization: `Bearer ${accessToken}` },
-      });
-    const accessToken = await tokenManager.getAccessToken();
-    const response = await sendWithToken(accessToken);
-    return response.status === 401
-      ? sendWithToken(await tokenManager.refreshAccessToken(accessToken))
-      : response;
+    let accessToken;
+    async function buildRequest() {
+      accessToken = await tokenManager.getAccessToken();
+      return { method: 'GET', url, params, headers: { Authorization: `Bearer ${accessToken}` } };
+    }
+    const response = await sendWithBackoff(services.square, buildRequest);
+    if (response.status !== 401) {
+      return response;
+    }
+    await tokenManager.refreshAccessToken(accessToken);
+    return sendWithBackoff(services.square, buildRequest);
   }
 
   async function forEachPage(url, params, onPage) {

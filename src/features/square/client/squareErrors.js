@@ -6,7 +6,7 @@ const USER_MESSAGES = {
   SQUARE_REQUEST_FAILED: 'Square had a problem. Please try again.',
   SQUARE_RECONNECT_REQUIRED: 'Square needs you to sign in again.',
   SQUARE_SIGN_IN_FAILED: 'The Square sign-in didn’t go through. Please try again.',
-  SQUARE_SYNC_SUPERSEDED: 'The update from Square was interrupted. Please try again.',
+  SQUARE_SUPERSEDED: 'Square was disconnected. Please try again.',
   SQUARE_LINK_CONFLICT: 'One of these customers is already linked or no longer exists.',
 };
 

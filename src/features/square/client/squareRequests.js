@@ -13,10 +13,13 @@ async function sendOnce(square, request) {
   }
 }
 
-/** Resolves with the response. Retries status 429 with exponential backoff and jitter. */
-export async function sendWithBackoff(square, request) {
+/**
+ * Resolves with the response. Retries status 429 with exponential backoff and jitter.
+ * `buildRequest` runs before each attempt, and throws to stop the retries after a disconnect.
+ */
+export async function sendWithBackoff(square, buildRequest) {
   for (let retryCount = 0; ; retryCount += 1) {
-    const response = await sendOnce(square, request);
+    const response = await sendOnce(square, await buildRequest());
     if (response.status !== 429 || retryCount === MAX_RATE_LIMIT_RETRY_COUNT) {
       return response;
     }

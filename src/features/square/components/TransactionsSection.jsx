@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ErrorNotice } from '../../../components/ErrorNotice';
+import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useGetSquarePaymentSummaryQuery } from '../api/squareApi';
-import { useActiveConnection } from '../hooks/useActiveConnection';
+import { useGetSquareConnectionQuery, useGetSquarePaymentSummaryQuery } from '../api/squareApi';
 import { PaymentRow } from './PaymentRow';
 import { PaymentSyncStatus } from './PaymentSyncStatus';
 import { PaymentTotals } from './PaymentTotals';
@@ -27,7 +28,11 @@ function LatestPayments({ customer }) {
   if (summary.paymentCount === 0) {
     return (
       <Card>
-        <AppText color="textMuted">No Square payments from this customer yet.</AppText>
+        <AppText color="textMuted">
+          {summary.isUnlisted
+            ? 'This customer wasn’t found in the connected Square account.'
+            : 'No Square payments from this customer yet.'}
+        </AppText>
       </Card>
     );
   }
@@ -49,10 +54,27 @@ function LatestPayments({ customer }) {
   );
 }
 
+function ConnectRow() {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon={CreditCard}
+        title="Square is not connected"
+        subtitle="Connect to see payments"
+        onPress={() => navigation.navigate('Square')}
+      />
+    </RowGroup>
+  );
+}
+
 export function TransactionsSection({ customer }) {
-  const connection = useActiveConnection();
-  if (!connection || !customer.squareCustomerId) {
+  const { data: connection } = useGetSquareConnectionQuery();
+  if (!customer.squareCustomerId || !connection || connection.status === 'notSetUp') {
     return null;
+  }
+  if (connection.status === 'disconnected') {
+    return <ConnectRow />;
   }
   return (
     <>

@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPayment } from '../../../../dev/square/fakeRecords';
 import { buildCustomer } from '../../../../tests/support/records';
-import { fillField, openCustomer, press, renderApp } from '../../../../tests/support/renderApp';
+import {
+  createOnboardedServices,
+  fillField,
+  openCustomer,
+  press,
+  renderApp,
+} from '../../../../tests/support/renderApp';
 import { advanceClock, createSyncedServices } from '../../../../tests/support/squareServices';
 
 async function createStaleServices(squareCustomerId = 'SQ_DANA') {
@@ -82,4 +88,32 @@ test('an unlinked card says so and makes no request', async () => {
 
   expect(await screen.findByText('Not linked to Square')).toBeOnTheScreen();
   expect(services.square.requests).toEqual([]);
+});
+
+describe('with a restored link and no connection', () => {
+  const createServices = () =>
+    createOnboardedServices({ customers: [buildCustomer({ squareCustomerId: 'SQ_DANA' })] });
+
+  test('the card shows the link', async () => {
+    await openCard(await createServices());
+
+    expect(await screen.findByText('Square linked')).toBeOnTheScreen();
+  });
+
+  test('connecting from the card shows the payments', async () => {
+    await openCard(await createServices());
+
+    await press('Square is not connected, Connect to see payments');
+    await press('Connect Square');
+    await screen.findByRole('radio', { name: 'Linked 1' });
+    await press('Back');
+
+    expect(await screen.findByText('$865.00')).toBeOnTheScreen();
+  });
+});
+
+test('a link that the connected account does not know is not shown as unpaid', async () => {
+  await openCard(await createStaleServices('SQ_OTHER_MERCHANT'));
+
+  expect(await screen.findByText(/^This customer wasn’t found/)).toBeOnTheScreen();
 });

@@ -16,12 +16,7 @@ export function useSquareSync({ revision }, { includesCustomers = false } = {}) 
   const state = useSyncExternalStore(runner.subscribe, runner.getState);
 
   useEffect(() => {
-    let isMounted = true;
-    // The active sync may have other options, or belong to the previous revision.
-    runner.waitUntilIdle().then(() => isMounted && runner.runSync({ includesCustomers }));
-    return () => {
-      isMounted = false;
-    };
+    runner.runSync({ includesCustomers });
   }, [runner, includesCustomers, revision]);
 
   return { ...state, retry: () => runner.runSync({ includesCustomers, isForced: true }) };

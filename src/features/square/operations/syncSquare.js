@@ -1,6 +1,6 @@
 import {
   getSquareConnection,
-  updateSquareConnection,
+  markReconnectRequired,
 } from '../../../database/repositories/squareConnectionRepository';
 import { listUnknownPayerIds } from '../../../database/repositories/squareCustomerRepository';
 import { getSquareClient } from '../client/squareClient';
@@ -24,7 +24,7 @@ function createSyncContext(services, connection) {
       const { revision } = await getSquareConnection(transaction);
       if (revision !== connection.revision) {
         throw createSquareError(
-          'SQUARE_SYNC_SUPERSEDED',
+          'SQUARE_SUPERSEDED',
           `revision changed from ${connection.revision} to ${revision} during a sync`,
         );
       }
@@ -61,23 +61,21 @@ async function runSyncSteps(context, connection, options) {
 /**
  * Updates the cached payments, and with `includesCustomers` the customer list, when they are stale
  * or `isForced` is set. Calls `onStart` before the first request and `onChange` after each step.
- * Sends nothing unless connected.
+ * Sends nothing unless connected, and stops without an error after a disconnect, sign-in or restore.
  */
 export async function syncSquare(services, options = {}) {
   const connection = await getConnection(services);
   if (connection.status !== 'connected') {
     return;
   }
-  const context = createSyncContext(services, connection);
   try {
-    await runSyncSteps(context, connection, options);
+    await runSyncSteps(createSyncContext(services, connection), connection, options);
   } catch (error) {
-    if (error.code !== 'SQUARE_RECONNECT_REQUIRED') {
+    if (error.code === 'SQUARE_RECONNECT_REQUIRED') {
+      await markReconnectRequired(services.database, connection.revision);
+      options.onChange?.();
+    } else if (error.code !== 'SQUARE_SUPERSEDED') {
       throw error;
     }
-    await context.commit(transaction =>
-      updateSquareConnection(transaction, { status: 'reconnectRequired' }),
-    );
-    options.onChange?.();
   }
 }
