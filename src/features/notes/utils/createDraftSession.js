@@ -50,6 +50,10 @@ export function createDraftSession({ initialDraft, writeDraft, importPhoto }) {
     updateDraft({ photoChanges: { ...photoChanges, ...getChanges(photoChanges) } });
   }
 
+  function changePendingPhotoCount(difference) {
+    setState({ pendingPhotoCount: state.pendingPhotoCount + difference });
+  }
+
   async function addPhoto(image) {
     if (isClosed) {
       return;
@@ -60,7 +64,23 @@ export function createDraftSession({ initialDraft, writeDraft, importPhoto }) {
     } catch (error) {
       setState({ photoErrors: [...state.photoErrors, error] });
     }
-    setState({ pendingPhotoCount: state.pendingPhotoCount - 1 });
+    changePendingPhotoCount(-1);
+    // Android pauses timers in the background, where an import can finish during a call.
+    await autosave.flush();
+  }
+
+  /** `selection` is an array of images, or a promise of one that counts as one pending photo. */
+  function addPhotos(selection) {
+    changePendingPhotoCount(1);
+    const countedSelection = Promise.resolve(selection).then(images => {
+      changePendingPhotoCount(images.length - 1);
+      return images;
+    });
+    enqueueImport(async () => {
+      for (const image of await countedSelection) {
+        await addPhoto(image);
+      }
+    });
   }
 
   return {
@@ -70,10 +90,7 @@ export function createDraftSession({ initialDraft, writeDraft, importPhoto }) {
       return () => listeners.delete(listener);
     },
     updateFields: changes => updateDraft({ fields: { ...state.draft.fields, ...changes } }),
-    addPhotos(images) {
-      setState({ pendingPhotoCount: state.pendingPhotoCount + images.length });
-      images.forEach(image => enqueueImport(() => addPhoto(image)));
-    },
+    addPhotos,
     removePhoto: ({ id }) =>
       updatePhotoChanges(({ removedIds }) => ({ removedIds: [...removedIds, id] })),
     setPhotoCaption: ({ id }, caption) =>

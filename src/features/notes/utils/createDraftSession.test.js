@@ -94,3 +94,11 @@ test('keeps the other photos in order when one import fails', async () => {
   expect(photoErrors).toHaveLength(1);
   expect(pendingPhotoCount).toBe(0);
 });
+
+test('stores an imported photo without a timer, which Android pauses in the background', async () => {
+  session.addPhotos([{ uri: 'a' }]);
+
+  await session.waitForPhotos();
+
+  expect(writeDraft.mock.lastCall?.[0].photoChanges.added).toEqual([{ id: 'a' }]);
+});

@@ -13,8 +13,8 @@ const VISIBLE_PHOTO_COUNT = 2;
 
 /**
  * A form's photos, with the camera, gallery and viewer. `onAdd` receives an array of images for
- * importPhoto. `pendingCount` counts those still being imported, and `failureMessage` reports the
- * ones that failed.
+ * importPhoto, or a promise of one that never rejects. `pendingCount` counts those still being
+ * imported, and `failureMessage` reports the ones that failed.
  */
 export const PhotoField = memo(function PhotoField({
   photos,

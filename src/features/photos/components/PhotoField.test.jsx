@@ -94,6 +94,30 @@ test('Save waits for a photo that is still being compressed, and saves once', as
   expect(await screen.findByText('1 job')).toBeOnTheScreen();
 });
 
+test('Save waits for a selection that the closed gallery is still copying', async () => {
+  const { pickImages } = services.gallery;
+  let finishCopying;
+  const copying = new Promise(resolve => {
+    finishCopying = resolve;
+  });
+  services.gallery.pickImages = options => copying.then(() => pickImages(options));
+  await pickGalleryImages(services, ['first', 'second']);
+
+  await press('Save note');
+  await act(async () => finishCopying());
+
+  expect(await findButton('Service, Jan 10, 2 photos')).toBeOnTheScreen();
+});
+
+test('a gallery failure says so and leaves no pending photo', async () => {
+  services.gallery.pickImages = () => Promise.reject(new Error('launchImageLibrary failed'));
+
+  await press('Gallery');
+
+  expect(await screen.findByText(/^The gallery couldn’t open/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Adding photo')).toBeNull();
+});
+
 test('saves a caption and a deletion made before the note is saved', async () => {
   await pickGalleryImages(services, ['first', 'second']);
   await press('Photo 2');

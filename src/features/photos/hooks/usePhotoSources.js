@@ -10,7 +10,7 @@ const GALLERY_FAILED_MESSAGE = 'The gallery couldn’t open. Try again, or use t
 
 /**
  * Opens the camera or the gallery for a note that holds `photoCount` photos. `notice` is null, or
- * the `{ message, action }` of a Notice that says why the last attempt fell short.
+ * the `{ message, action }` of a Notice that says why the last attempt failed or was cut off.
  */
 export function usePhotoSources({ photoCount, onAdd }) {
   const services = useServices();
@@ -19,17 +19,18 @@ export function usePhotoSources({ photoCount, onAdd }) {
   const [notice, setNotice] = useState(null);
   const remainingCount = MAX_PHOTOS_PER_NOTE - photoCount;
 
-  async function openSource(open, failureMessage) {
+  async function openSource(open) {
     if (remainingCount <= 0) {
       setNotice({ message: `${PHOTO_LIMIT_MESSAGE} Delete one to add another.` });
       return;
     }
     setNotice(null);
-    try {
-      await open();
-    } catch {
-      setNotice({ message: failureMessage });
-    }
+    await open();
+  }
+
+  function handleCameraError() {
+    setIsCameraOpen(false);
+    setNotice({ message: CAMERA_FAILED_MESSAGE });
   }
 
   async function requestCamera() {
@@ -44,23 +45,30 @@ export function usePhotoSources({ photoCount, onAdd }) {
   async function pickImages() {
     const images = await gallery.pickImages({ limit: remainingCount });
     // Older Android ignores the limit.
-    onAdd(images.slice(0, remainingCount));
     if (images.length > remainingCount) {
       images.slice(remainingCount).forEach(image => deleteCachedImage(services, image.uri));
       setNotice({ message: `${PHOTO_LIMIT_MESSAGE} The rest weren’t added.` });
     }
+    return images.slice(0, remainingCount);
+  }
+
+  // The picker closes before it has copied or downloaded the images, and Save must wait for them.
+  function addGallerySelection() {
+    const selection = pickImages().catch(() => {
+      setNotice({ message: GALLERY_FAILED_MESSAGE });
+      return [];
+    });
+    onAdd(selection);
+    return selection;
   }
 
   return {
     isCameraOpen,
     notice,
     clearNotice: () => setNotice(null),
-    openCamera: () => openSource(requestCamera, CAMERA_FAILED_MESSAGE),
-    openGallery: () => openSource(pickImages, GALLERY_FAILED_MESSAGE),
+    openCamera: () => openSource(() => requestCamera().catch(handleCameraError)),
+    openGallery: () => openSource(addGallerySelection),
     closeCamera: () => setIsCameraOpen(false),
-    handleCameraError() {
-      setIsCameraOpen(false);
-      setNotice({ message: CAMERA_FAILED_MESSAGE });
-    },
+    handleCameraError,
   };
 }
