@@ -6,6 +6,16 @@ import { getPhotoDirectoryUri } from './photoDirectory';
 // Other queries run between two chunks.
 const FILE_NAMES_PER_QUERY = 1000;
 
+function tryDeleteFile(files, uri, isDeletable) {
+  try {
+    if (isDeletable(uri)) {
+      files.deleteFile(uri);
+    }
+  } catch {
+    // One failure must not keep the remaining files.
+  }
+}
+
 /** Never rejects: a file that cannot be deleted is an orphan, which the next launch retries. */
 async function deleteUnreferencedFiles(services, { listFileNames, isDeletable = () => true }) {
   const { database, files } = services;
@@ -15,10 +25,7 @@ async function deleteUnreferencedFiles(services, { listFileNames, isDeletable = 
     const fileNames = await listFileNames(directoryUri);
     for (const chunk of splitIntoChunks(fileNames, FILE_NAMES_PER_QUERY)) {
       for (const fileName of await listUnreferencedFileNames(database, chunk)) {
-        const uri = files.joinPath(directoryUri, fileName);
-        if (isDeletable(uri)) {
-          files.deleteFile(uri);
-        }
+        tryDeleteFile(files, files.joinPath(directoryUri, fileName), isDeletable);
         await yieldIfDue();
       }
       await yieldIfDue();
@@ -39,7 +46,7 @@ export async function deletePhotoFiles(services, fileNames) {
 export function deleteOrphanPhotoFiles(services, launchTimeMs) {
   const { files } = services;
   return deleteUnreferencedFiles(services, {
-    listFileNames: directoryUri => files.listNames(directoryUri),
+    listFileNames: directoryUri => files.listNamesAsync(directoryUri),
     isDeletable: uri => files.getFileInfo(uri)?.modifiedAtMs < launchTimeMs,
   });
 }

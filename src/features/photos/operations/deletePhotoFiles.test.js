@@ -24,6 +24,18 @@ test('deletes old files that no photo row and no draft names', async () => {
   expect(await listPhotoFileNames(services)).toEqual([photo.fileName, draftPhoto.fileName].sort());
 });
 
+test('a file that cannot be deleted does not keep the others', async () => {
+  const services = await createTestServices();
+  await Promise.all([createPhoto(services, note), createPhoto(services, note)]);
+  jest.spyOn(services.files, 'deleteFile').mockImplementationOnce(() => {
+    throw new Error('EPERM');
+  });
+
+  await deleteOrphanPhotoFiles(services, Date.now() + MINUTE_MS);
+
+  expect(await listPhotoFileNames(services)).toHaveLength(1);
+});
+
 test('keeps an unreferenced file written since the launch', async () => {
   const services = await createTestServices();
   const photo = await createPhoto(services, note);
