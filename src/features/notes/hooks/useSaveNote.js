@@ -6,9 +6,20 @@ import { describePhotoFailures } from '../../photos/utils/photoFailures';
 import { useSaveServiceNoteMutation } from '../api/notesApi';
 import { resolveNoteValues } from '../utils/noteValues';
 
+/** Opens the customer's card, unless the editor is above a note that the job search opened. */
+function closeEditor(navigation, customerId) {
+  const routeNames = navigation.getState().routes.map(route => route.name);
+  if (routeNames.includes('Note') && !routeNames.includes('Customer')) {
+    navigation.goBack();
+  } else {
+    // Without a card in the stack, popTo replaces the editor with one.
+    navigation.popTo('Customer', { customerId });
+  }
+}
+
 /**
  * Returns `{ saveNote, isSaving, saveError }`. `saveNote()` waits for pending photos, saves the
- * session's draft and opens the customer's card. `context` is that of resolveNoteValues.
+ * session's draft and closes the editor. `context` is that of resolveNoteValues.
  */
 export function useSaveNote({ session, context, leaveGuard }) {
   const navigation = useNavigation();
@@ -44,8 +55,7 @@ export function useSaveNote({ session, context, leaveGuard }) {
       toast.showSuccess('Note saved');
     }
     leaveGuard.allowLeave();
-    // Without a card in the stack, popTo replaces the editor with one.
-    navigation.popTo('Customer', { customerId: draft.customerId });
+    closeEditor(navigation, draft.customerId);
   }
 
   // The next edit may have fixed the cause, so it clears the error.

@@ -65,6 +65,18 @@ test('preselects the type of a Due entry and saves to the customer’s card', as
   expect(await screen.findByText('4 jobs since 2026')).toBeOnTheScreen();
 });
 
+test('returns to a note that the job search opened, showing the edit', async () => {
+  await fillField('Search customers and jobs', 'septic');
+  await press(/^Septic, Dana/);
+  await press('Edit note');
+  await fillField('Job details', 'Tank pumped');
+
+  await press('Save note');
+
+  expect(await screen.findByRole('button', { name: 'Edit note' })).toBeOnTheScreen();
+  expect(await screen.findByText('Tank pumped')).toBeOnTheScreen();
+});
+
 test('asks before a type change drops ticks', async () => {
   await openNewNote('Dana');
   await press('Check anode', 'checkbox');

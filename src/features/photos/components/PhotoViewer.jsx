@@ -107,7 +107,7 @@ export function PhotoViewer({ photos, initialIndex, onCaptionChange, onDelete, o
       {sheet?.type === 'delete' && (
         <ConfirmSheet
           title="Delete this photo?"
-          message="It will be removed from this note."
+          message="It will be deleted from this note. This can’t be undone."
           confirmLabel="Delete photo"
           error={sheet.error}
           onConfirm={() => submitSheet(deleteSheetPhoto)}
