@@ -73,15 +73,6 @@ export async function dismissCalendarTasks(database) {
   await database.run('UPDATE calendarTask SET isDismissed = 1');
 }
 
-/** Writes nothing unless a note has an event. */
-export async function requestCalendarScan(database) {
-  await database.run(
-    `INSERT INTO calendarScanRequest (id) SELECT NULL
-     WHERE EXISTS (SELECT 1 FROM serviceNote WHERE addToCalendar AND calendarEventId IS NOT NULL)
-       AND NOT EXISTS (SELECT 1 FROM calendarScanRequest)`,
-  );
-}
-
 export async function deleteCalendarScanRequests(database, lastRequestId) {
   await database.run('DELETE FROM calendarScanRequest WHERE id <= ?', [lastRequestId]);
 }

@@ -4,9 +4,10 @@ async function pressToggle({ openCustomer, press }) {
   await press('Add to my calendar', 'switch');
 }
 
-async function openSettingsSheet({ openTab, press }) {
+async function openSettingsSheet(page, { openTab, press }) {
   await openTab('Settings');
   await press('Calendar,');
+  await page.getByLabel('Loading').waitFor({ state: 'hidden' });
 }
 
 async function revealText(page, text) {
@@ -65,12 +66,12 @@ export const scenes = [
       await helpers.waitForText('has no calendar');
     },
   },
-  { name: 'settings', prepare: grantAccess, run: (page, helpers) => openSettingsSheet(helpers) },
-  { name: 'settings-no-access', run: (page, helpers) => openSettingsSheet(helpers) },
+  { name: 'settings', prepare: grantAccess, run: openSettingsSheet },
+  { name: 'settings-no-access', run: openSettingsSheet },
   {
     name: 'settings-no-calendar',
     prepare: removeCalendars,
-    run: (page, helpers) => openSettingsSheet(helpers),
+    run: openSettingsSheet,
   },
   {
     name: 'access-notice',

@@ -8,7 +8,7 @@ const calendarApi = baseApi.enhanceEndpoints({ addTagTypes: ['Calendar'] }).inje
   endpoints: build => ({
     getCalendarStatus: build.query({
       queryFn: createQueryFn(getCalendarStatus),
-      providesTags: ['Calendar', 'Profile', 'Due'],
+      providesTags: ['Calendar', 'Profile'],
     }),
     shouldOfferCalendarAccess: build.query({
       queryFn: createQueryFn(shouldOfferCalendarAccess),

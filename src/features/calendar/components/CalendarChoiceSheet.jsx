@@ -1,17 +1,17 @@
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
+import { useUpdateSetting } from '../../../hooks/useUpdateSetting';
 import { useGetCalendarStatusQuery } from '../api/calendarApi';
-import { useProfileSave } from '../hooks/useProfileSave';
 import { CalendarList } from './CalendarList';
 
 /** Done accepts the preselected calendar as the user's choice. */
 export function CalendarChoiceSheet({ onClose }) {
   const { data: status } = useGetCalendarStatusQuery();
-  const saveProfile = useProfileSave();
+  const updateSetting = useUpdateSetting();
 
   async function acceptSelection() {
     if (status?.targetCalendar) {
-      await saveProfile({ calendarId: status.targetCalendar.id });
+      await updateSetting({ calendarId: status.targetCalendar.id });
     }
     onClose();
   }

@@ -6,10 +6,10 @@ import { Notice } from '../../../components/Notice';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { RowGroup } from '../../../components/RowGroup';
 import { Touchable } from '../../../components/Touchable';
+import { useUpdateSetting } from '../../../hooks/useUpdateSetting';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { joinPresent } from '../../../utils/text';
 import { useGetCalendarStatusQuery } from '../api/calendarApi';
-import { useProfileSave } from '../hooks/useProfileSave';
 import { getCalendarProblem } from '../utils/calendarMessages';
 import { WaitingDueDatesNotice } from './WaitingDueDatesNotice';
 
@@ -40,11 +40,11 @@ function CalendarOption({ calendar, isSelected, onPress }) {
 /** The phone's calendars, or why there are none. A choice is saved at once, then calls `onSaved`. */
 export function CalendarList({ onSaved }) {
   const query = useGetCalendarStatusQuery(undefined, { refetchOnMountOrArgChange: true });
-  const saveProfile = useProfileSave();
+  const updateSetting = useUpdateSetting();
   const status = query.data;
 
   async function chooseCalendar(calendarId) {
-    await saveProfile({ calendarId });
+    await updateSetting({ calendarId });
     onSaved?.();
   }
 

@@ -8,15 +8,15 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProfile } from '../../../hooks/useProfile';
+import { useUpdateSetting } from '../../../hooks/useUpdateSetting';
 import { useCalendarName } from '../hooks/useCalendarName';
-import { useProfileSave } from '../hooks/useProfileSave';
 import { CalendarList } from './CalendarList';
 
 export function CalendarSettingsRow() {
   const { reminderTime } = useProfile();
   const { formatTime } = useFormatters();
   const calendarName = useCalendarName();
-  const saveProfile = useProfileSave();
+  const updateSetting = useUpdateSetting();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -51,7 +51,7 @@ export function CalendarSettingsRow() {
           title="Reminder time"
           mode="time"
           value={reminderTime}
-          onSelect={time => saveProfile({ reminderTime: time })}
+          onSelect={time => updateSetting({ reminderTime: time })}
           onClose={() => setOpenSheet('settings')}
         />
       )}

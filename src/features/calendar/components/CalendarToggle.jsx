@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useUpdateSetting } from '../../../hooks/useUpdateSetting';
 import { CARD_GAP } from '../../../theme/metrics';
 import { useGetCalendarStatusQuery } from '../api/calendarApi';
 import { useCalendarAccess } from '../hooks/useCalendarAccess';
-import { useProfileSave } from '../hooks/useProfileSave';
 import { getCalendarProblem } from '../utils/calendarMessages';
 import { CalendarChoiceSheet } from './CalendarChoiceSheet';
 
@@ -28,12 +28,12 @@ function ProblemNotice({ status, onRequestAccess }) {
 export function CalendarToggle({ value, onChange }) {
   const { data: status } = useGetCalendarStatusQuery();
   const { requestAccess, showProblem } = useCalendarAccess();
-  const saveProfile = useProfileSave();
+  const updateSetting = useUpdateSetting();
   const [isChoiceOpen, setIsChoiceOpen] = useState(false);
 
   function setValue(addToCalendar) {
     onChange(addToCalendar);
-    return saveProfile({ addToCalendar });
+    return updateSetting({ addToCalendar });
   }
 
   async function turnOn() {

@@ -2,32 +2,41 @@ import { addListener, isFulfilled } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { requestCalendarScan } from '../../../database/repositories/calendarTaskRepository';
 import { useServices } from '../../../hooks/useServices';
 import { invalidateCalendar } from '../api/calendarApi';
+import { scanUpcomingEvents } from '../operations/scanCalendar';
 import { syncCalendar } from '../operations/syncCalendar';
 
-function isFulfilledMutation(action) {
-  return isFulfilled(action) && action.meta.arg?.type === 'mutation';
+// A draft queues no calendar work, and its autosave would retry a failed sync at each keystroke.
+function isCompletedRecordWrite(action) {
+  const { type, endpointName } = action.meta?.arg ?? {};
+  return isFulfilled(action) && type === 'mutation' && endpointName !== 'saveDraft';
 }
 
-/** Runs the calendar sync at start, on return to the foreground and after every mutation. */
+/** Runs the calendar sync at start, on return to the foreground and after each saved change. */
 export function useCalendarSync() {
   const services = useServices();
   const dispatch = useDispatch();
 
   useEffect(() => {
-    async function runSync({ includesScan = false } = {}) {
+    async function runSync() {
       try {
-        if (includesScan) {
-          await requestCalendarScan(services.database);
-        }
         const { changedCount } = await syncCalendar(services);
         if (changedCount > 0) {
           dispatch(invalidateCalendar());
         }
       } catch {
         // The work stays queued in the database, and the next run repeats it.
+      }
+    }
+
+    async function runStartupSync() {
+      await runSync();
+      try {
+        await scanUpcomingEvents(services);
+        await runSync();
+      } catch {
+        // The next start scans again.
       }
     }
 
@@ -39,10 +48,10 @@ export function useCalendarSync() {
       }
     }
 
-    runSync({ includesScan: true });
+    runStartupSync();
     const subscription = AppState.addEventListener('change', handleAppStateChange);
     const removeListener = dispatch(
-      addListener({ predicate: isFulfilledMutation, effect: () => runSync() }),
+      addListener({ predicate: isCompletedRecordWrite, effect: runSync }),
     );
     return () => {
       subscription.remove();

@@ -6,7 +6,7 @@ import {
 import { splitIntoChunks } from '../../../utils/arrays';
 import { createSerialQueue, createYielder } from '../../../utils/async';
 import { formatIsoDate } from '../../../utils/dates';
-import { scanCalendar } from './scanCalendar';
+import { scanAfterRestore } from './scanCalendar';
 import { syncNoteBatch } from './syncNoteBatch';
 
 const NOTES_PER_BATCH = 50;
@@ -15,7 +15,7 @@ const schedulersByDatabase = new WeakMap();
 
 async function runRequestedScan(services, scanRequestId, today) {
   try {
-    await scanCalendar(services, today);
+    await scanAfterRestore(services, today);
     await deleteCalendarScanRequests(services.database, scanRequestId);
   } catch {
     // The request stays for the next run, and the queued notes do not wait for it.

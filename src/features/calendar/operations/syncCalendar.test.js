@@ -5,7 +5,6 @@ import {
   listEventValues,
 } from '../../../../tests/support/calendar';
 import { buildCustomer, buildServiceType } from '../../../../tests/support/records';
-import { requestCalendarScan } from '../../../database/repositories/calendarTaskRepository';
 import { getNote } from '../../../database/repositories/noteRepository';
 import { updateProfile } from '../../../database/repositories/profileRepository';
 import { upsertServiceTypes } from '../../../database/repositories/serviceTypeRepository';
@@ -13,6 +12,7 @@ import { deleteCustomer } from '../../customers/operations/deleteCustomer';
 import { saveCustomer } from '../../customers/operations/saveCustomer';
 import { deleteServiceNote } from '../../notes/operations/deleteServiceNote';
 import { saveServiceNote } from '../../notes/operations/saveServiceNote';
+import { scanUpcomingEvents } from './scanCalendar';
 import { syncCalendar } from './syncCalendar';
 
 const dana = buildCustomer();
@@ -92,7 +92,7 @@ describe('after the due date has passed', () => {
   const passDueDate = services => services.clock.setNow(new Date(2027, 6, 10, 12));
 
   test.each([
-    ['a scan', services => requestCalendarScan(services.database)],
+    ['a scan', scanUpcomingEvents],
     ['logging the same service again', logLaterJob(drain.id)],
   ])('%s keeps the event', async (_, change) => {
     const services = await syncAfter(async pendingServices => {
@@ -117,7 +117,7 @@ describe('after the due date has passed', () => {
 
 test.each([
   ['saving the note', editNote({})],
-  ['a scan', services => requestCalendarScan(services.database)],
+  ['a scan', scanUpcomingEvents],
 ])('%s creates a missing event again', async (_, change) => {
   const services = await syncAfter(async pendingServices => {
     await pendingServices.calendar.deleteEvent('1');
@@ -128,9 +128,9 @@ test.each([
 });
 
 test('a scan moves the events of a deleted calendar to the default one', async () => {
-  const services = await syncAfter(({ calendar, database }) => {
-    calendar.removeCalendar('work');
-    return requestCalendarScan(database);
+  const services = await syncAfter(pendingServices => {
+    pendingServices.calendar.removeCalendar('work');
+    return scanUpcomingEvents(pendingServices);
   });
 
   expect(listEventValues(services, 'calendarId')).toEqual(['personal']);

@@ -6,13 +6,13 @@ import {
 } from '../../../../tests/support/calendar';
 import { buildCustomer, buildServiceType } from '../../../../tests/support/records';
 import { listBackupRecords } from '../../../database/repositories/backupRepository';
-import { requestCalendarScan } from '../../../database/repositories/calendarTaskRepository';
 import { getProfile, updateProfile } from '../../../database/repositories/profileRepository';
 import { upsertServiceTypes } from '../../../database/repositories/serviceTypeRepository';
 import { deleteCustomer } from '../../customers/operations/deleteCustomer';
 import { saveCustomer } from '../../customers/operations/saveCustomer';
 import { deleteServiceNote } from '../../notes/operations/deleteServiceNote';
 import { saveServiceNote } from '../../notes/operations/saveServiceNote';
+import { scanUpcomingEvents } from './scanCalendar';
 import { syncCalendar } from './syncCalendar';
 
 const ALARM_MINUTES_BY_TIME = { '09:00': 540, '17:45': 1065 };
@@ -79,7 +79,7 @@ const otherSteps = [
     }),
     ({ database }, changes) => updateProfile(database, changes),
   ),
-  defineStep('requestScan', fc.constant(null), ({ database }) => requestCalendarScan(database)),
+  defineStep('scan', fc.constant(null), scanUpcomingEvents),
 ];
 const step = fc.oneof(
   { arbitrary: saveStep, weight: 6 },
