@@ -64,9 +64,10 @@ export const CustomerList = memo(function CustomerList({ query }) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, sortKey]);
 
+  // FlashList reports its end again after each render, which would repeat a failed read endlessly.
   function loadNextPage() {
     const pagedQuery = [customerQuery, noteQuery].find(({ hasNextPage }) => hasNextPage);
-    if (pagedQuery && !pagedQuery.isFetching) {
+    if (pagedQuery && !pagedQuery.isFetching && !pagedQuery.isError) {
       pagedQuery.fetchNextPage();
     }
   }

@@ -1,4 +1,4 @@
-import { normalizeSearchText, splitWords } from '../../../utils/text';
+import { joinPresent, normalizeSearchText, splitWords } from '../../../utils/text';
 
 const LEADING_WORD_COUNT = 4;
 const SNIPPET_WORD_COUNT = 24;
@@ -10,6 +10,12 @@ export function getNoteSearchTerms(query) {
 function containsTerm(text, terms) {
   const searchText = normalizeSearchText(text);
   return terms.some(term => searchText.includes(term));
+}
+
+/** Applies the condition of listMatchingNotes to a `note` that it has returned. */
+export function matchesAllTerms({ body, serviceName, captions }, terms) {
+  const searchText = normalizeSearchText(joinPresent([body, serviceName, captions], ' '));
+  return terms.every(term => searchText.includes(term));
 }
 
 /** Returns `{ word, isMatch }` for each word of `text`. */
