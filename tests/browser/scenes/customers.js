@@ -56,9 +56,28 @@ export const scenes = [
   createCardScene('card-long-name', 'Westminster'),
   createCardScene('card-name-only', 'Walt'),
   {
+    name: 'card-menu',
+    async run(page, { openCustomer, press, waitForText }) {
+      await openCustomer('Dana Whitfield');
+      await press('More actions');
+      await waitForText('Delete customer');
+    },
+  },
+  {
+    name: 'card-error',
+    prepare: ({ faults }) => {
+      faults.failingReadPattern = /nextDueDate FROM customer WHERE id/;
+    },
+    async run(page, { openCustomer, waitForText }) {
+      await openCustomer('Dana Whitfield');
+      await waitForText('Couldn’t load this');
+    },
+  },
+  {
     name: 'card-delete',
     async run(page, { openCustomer, press, waitForText }) {
       await openCustomer('Dana Whitfield');
+      await press('More actions');
       await press('Delete customer');
       await waitForText('service notes and');
     },

@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useGoBack } from '../../../hooks/useGoBack';
 import { useToast } from '../../../hooks/useToast';
 import { useGetHistorySummaryQuery } from '../../../store/customerApi';
 import { getCustomerName } from '../../../utils/customerName';
@@ -21,7 +21,7 @@ function describeDeletion(summary, formatCount) {
 
 export function DeleteCustomerSheet({ customer, onClose }) {
   const toast = useToast();
-  const goBack = useGoBack();
+  const navigation = useNavigation();
   const { formatCount } = useFormatters();
   const { data: summary } = useGetHistorySummaryQuery(customer.id);
   const [deleteCustomer, { error }] = useDeleteCustomerMutation();
@@ -30,7 +30,8 @@ export function DeleteCustomerSheet({ customer, onClose }) {
     const result = await deleteCustomer(customer.id);
     if (!result.error) {
       onClose();
-      goBack();
+      // The screen below the card can be one of the deleted notes.
+      navigation.popToTop();
       toast.showSuccess('Customer deleted');
     }
   }

@@ -1,7 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -18,8 +16,8 @@ import { TransactionsSection } from '../../square/components/TransactionsSection
 import { usePaymentRefresh } from '../../square/hooks/usePaymentRefresh';
 import { ContactActions } from '../components/ContactActions';
 import { ContactDetails } from '../components/ContactDetails';
+import { CustomerMenu } from '../components/CustomerMenu';
 import { CustomerTitle } from '../components/CustomerTitle';
-import { DeleteCustomerSheet } from '../components/DeleteCustomerSheet';
 
 /** The customer card. Route param: `customerId`. */
 export function CustomerScreen({ navigation, route }) {
@@ -27,7 +25,6 @@ export function CustomerScreen({ navigation, route }) {
   const customerQuery = useGetCustomerQuery(customerId);
   const customer = customerQuery.currentData;
   const refreshControl = useRefreshControl(usePaymentRefresh(customer));
-  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
   if (!customer) {
     return (
@@ -44,7 +41,7 @@ export function CustomerScreen({ navigation, route }) {
         label="Edit customer"
         onPress={() => navigation.navigate('CustomerForm', { customerId })}
       />
-      <IconButton icon={Trash} label="Delete customer" onPress={() => setIsDeleteSheetOpen(true)} />
+      <CustomerMenu customer={customer} />
     </ScreenHeader>
   );
   const footer = (
@@ -72,9 +69,6 @@ export function CustomerScreen({ navigation, route }) {
         header={summary}
         refreshControl={refreshControl}
       />
-      {isDeleteSheetOpen && (
-        <DeleteCustomerSheet customer={customer} onClose={() => setIsDeleteSheetOpen(false)} />
-      )}
     </Screen>
   );
 }

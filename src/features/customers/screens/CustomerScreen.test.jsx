@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildCustomer, buildNote } from '../../../../tests/support/records';
-import { openCustomer, press, renderAppWithRecords } from '../../../../tests/support/renderApp';
+import {
+  fillField,
+  openCustomer,
+  press,
+  renderAppWithRecords,
+} from '../../../../tests/support/renderApp';
 
 const dana = buildCustomer({
   phone: '(312) 555-0104',
@@ -38,19 +43,36 @@ test('says so when the phone has no app for a link', async () => {
   expect(await screen.findByText('Couldn’t open your email app.')).toBeOnTheScreen();
 });
 
+async function openDeleteSheet() {
+  await press('More actions');
+  await press('Delete customer');
+  await screen.findByText('Delete Dana Whitfield?');
+}
+
 test('names what a deletion removes', async () => {
   await openDanaCard();
 
-  await press('Delete customer');
+  await openDeleteSheet();
 
   expect(await screen.findByText(/also deletes 2 service notes/)).toBeOnTheScreen();
 });
 
 test('returns to the list without the customer after a confirmed deletion', async () => {
   await openDanaCard();
+  await openDeleteSheet();
 
   await press('Delete customer');
-  await screen.findByText('Delete Dana Whitfield?');
+
+  expect(await screen.findByText('No customers yet')).toBeOnTheScreen();
+});
+
+test('a deletion also closes the job from which the card was opened', async () => {
+  await renderAppWithRecords({ customers: [dana], notes: [buildNote(dana, { body: 'Anode' })] });
+  await fillField('Search customers and jobs', 'anode');
+  await press(/Anode$/);
+  await press('Dana Whitfield');
+  await openDeleteSheet();
+
   await press('Delete customer');
 
   expect(await screen.findByText('No customers yet')).toBeOnTheScreen();
