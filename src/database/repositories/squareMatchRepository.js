@@ -38,16 +38,18 @@ const PROFILES_BY_LIST_NAME = {
 };
 
 // A profile with the phone or email of a linked customer is probably a duplicate in Square.
-const IMPORTABLE_PROFILES = `squareCustomer AS profile
-  WHERE ${buildIsUndecided('profile')} AND NOT EXISTS (SELECT 1 FROM ${SAME_CONTACT_CUSTOMERS})`;
+const IS_IMPORTABLE = `NOT EXISTS (SELECT 1 FROM ${SAME_CONTACT_CUSTOMERS})`;
 
-// Pairs in which the profile fits one customer only, and that customer one profile only.
-const UNAMBIGUOUS_PAIRS = `squareCustomer AS profile
-  CROSS JOIN customer AS candidate
+// Each undecided profile with its first candidate, whose columns are NULL when there is none.
+const PROFILES_WITH_CANDIDATE = `squareCustomer AS profile
+  LEFT JOIN customer AS candidate
     ON candidate.rowid = (SELECT first.rowid FROM ${buildCandidates('first')} LIMIT 1)
-  WHERE ${buildIsUndecided('profile')}
-    AND NOT EXISTS (SELECT 1 FROM ${buildCandidates('second')} AND second.rowid != candidate.rowid)
-    AND NOT ${HAS_OTHER_PROFILE}`;
+  WHERE ${buildIsUndecided('profile')}`;
+
+// The profile fits one customer only, and that customer one profile only.
+const IS_UNAMBIGUOUS = `candidate.rowid IS NOT NULL
+  AND NOT EXISTS (SELECT 1 FROM ${buildCandidates('second')} AND second.rowid != candidate.rowid)
+  AND NOT ${HAS_OTHER_PROFILE}`;
 
 export async function countSquareMatches(database) {
   const row = await database.getFirst(
@@ -60,12 +62,13 @@ export async function countSquareMatches(database) {
 export function getSquareListCounts(database) {
   return database.getFirst(
     `SELECT
-       (SELECT count(*) FROM ${PROFILES_BY_LIST_NAME.matches}) AS matches,
-       (SELECT count(*) FROM ${PROFILES_BY_LIST_NAME.unmatched}) AS unmatched,
+       count(candidate.rowid) AS matches,
+       count(*) - count(candidate.rowid) AS unmatched,
+       count(*) FILTER (WHERE ${IS_UNAMBIGUOUS}) AS unambiguous,
+       count(*) FILTER (WHERE candidate.rowid IS NULL AND ${IS_IMPORTABLE}) AS importable,
        (SELECT count(*) FROM ${PROFILES_BY_LIST_NAME.skipped}) AS skipped,
-       (SELECT count(*) FROM customer WHERE squareCustomerId IS NOT NULL) AS linked,
-       (SELECT count(*) FROM ${UNAMBIGUOUS_PAIRS}) AS unambiguous,
-       (SELECT count(*) FROM ${IMPORTABLE_PROFILES}) AS importable`,
+       (SELECT count(*) FROM customer WHERE squareCustomerId IS NOT NULL) AS linked
+     FROM ${PROFILES_WITH_CANDIDATE}`,
   );
 }
 
@@ -111,7 +114,8 @@ export function listLinkedCustomerPage(database, pageIndex) {
 export async function linkUnambiguousPairs(database) {
   const { changes } = await database.run(
     `WITH pair AS MATERIALIZED (
-       SELECT candidate.id AS customerId, profile.id AS profileId FROM ${UNAMBIGUOUS_PAIRS}
+       SELECT candidate.id AS customerId, profile.id AS profileId
+       FROM ${PROFILES_WITH_CANDIDATE} AND ${IS_UNAMBIGUOUS}
      )
      UPDATE customer SET squareCustomerId = pair.profileId FROM pair
      WHERE customer.id = pair.customerId`,
@@ -120,7 +124,8 @@ export async function linkUnambiguousPairs(database) {
 }
 
 export function listImportableProfiles(database) {
-  return database.getAll(`SELECT * FROM ${IMPORTABLE_PROFILES}`);
+  return database.getAll(`SELECT * FROM squareCustomer AS profile
+     WHERE ${buildIsUndecided('profile')} AND ${IS_IMPORTABLE}`);
 }
 
 /** Returns the profiles among `ids` that no customer is linked to. */

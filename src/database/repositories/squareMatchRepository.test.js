@@ -7,6 +7,7 @@ import { deleteSquareSkip, insertSquareSkip, setSquareLink } from './squareLinkR
 import {
   getSquareListCounts,
   linkUnambiguousPairs,
+  listImportableProfiles,
   listSquareProfilePage,
 } from './squareMatchRepository';
 
@@ -85,19 +86,20 @@ test('a duplicate of a linked profile names the customer and is not importable',
   expect((await getSquareListCounts(database)).importable).toBe(0);
 });
 
+const contactsArbitrary = fc.array(
+  fc.record({
+    phone: fc.constantFrom(null, '3125550101', '3125550102', '3125550103', '3125550104'),
+    email: fc.constantFrom(null, 'a@example.com', 'b@example.com', 'c@example.com'),
+  }),
+  { maxLength: 4 },
+);
+
 test('linkUnambiguousPairs links exactly the pairs that fit only each other', async () => {
-  const contacts = fc.array(
-    fc.record({
-      phone: fc.constantFrom(null, '3125550101', '3125550102', '3125550103', '3125550104'),
-      email: fc.constantFrom(null, 'a@example.com', 'b@example.com', 'c@example.com'),
-    }),
-    { maxLength: 4 },
-  );
   const isFit = (left, right) =>
     ['phone', 'email'].some(key => left[key] && left[key] === right[key]);
 
   await fc.assert(
-    fc.asyncProperty(contacts, contacts, async (customers, profiles) => {
+    fc.asyncProperty(contactsArbitrary, contactsArbitrary, async (customers, profiles) => {
       const expectedIds = customers.map(customer => {
         const [profile, ...otherProfiles] = profiles.filter(other => isFit(customer, other));
         const isOnlyFit = profile && customers.filter(other => isFit(other, profile)).length === 1;
@@ -110,6 +112,26 @@ test('linkUnambiguousPairs links exactly the pairs that fit only each other', as
       expect((await listAllCustomers(database)).map(row => row.squareCustomerId)).toEqual(
         expectedIds,
       );
+    }),
+    { seed: 5, numRuns: 60 },
+  );
+});
+
+test('each count equals the size of its list or bulk action', async () => {
+  await fc.assert(
+    fc.asyncProperty(contactsArbitrary, contactsArbitrary, async (customers, profiles) => {
+      const database = await createDatabaseWith(customers, profiles);
+      await setSquareLink(database, { customerId: 'C0', squareCustomerId: 'S0' });
+      await insertSquareSkip(database, 'S1');
+      const countRows = async name => (await listSquareProfilePage(database, name, 0)).length;
+
+      expect(await getSquareListCounts(database)).toMatchObject({
+        matches: await countRows('matches'),
+        unmatched: await countRows('unmatched'),
+        skipped: await countRows('skipped'),
+        importable: (await listImportableProfiles(database)).length,
+        unambiguous: await linkUnambiguousPairs(database),
+      });
     }),
     { seed: 5, numRuns: 60 },
   );

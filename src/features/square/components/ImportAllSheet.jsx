@@ -29,11 +29,13 @@ export function ImportAllSheet({ counts, onClose }) {
         onProgress: setProgress,
       });
       onClose();
-      if (importedCount > 0) {
-        dispatch(invalidateSquareData());
-        toast.showSuccess(`Imported ${formatCount(importedCount, 'customer')}`);
-      }
+      dispatch(invalidateSquareData());
+      toast.showSuccess(`Imported ${formatCount(importedCount, 'customer')}`);
     } catch (importError) {
+      if (importError.code === 'CANCELLED') {
+        onClose();
+        return;
+      }
       setError(importError);
       setProgress(null);
     }

@@ -1,9 +1,9 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ChipRow } from '../../../components/ChipRow';
 import { EmptyState } from '../../../components/EmptyState';
-import { LoadingState } from '../../../components/LoadingState';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -57,7 +57,13 @@ export function ReviewView({ header, connection }) {
     return (
       <Screen header={header}>
         {status}
-        {!sync.error && <LoadingState />}
+        {!sync.error && (
+          <EmptyState
+            icon={CloudDownload}
+            title="Getting your customers"
+            message="A long list can take a minute. You can keep using Vanbook meanwhile."
+          />
+        )}
       </Screen>
     );
   }

@@ -6,29 +6,19 @@ import {
   listImportableProfiles,
   listUnlinkedProfiles,
 } from '../../../database/repositories/squareMatchRepository';
-import { createYielder } from '../../../utils/async';
-
-const PROGRESS_INTERVAL_ROW_COUNT = 100;
+import { mapWithProgress } from '../../../utils/tasks';
 
 /** Inserts a linked customer for each profile in one transaction, and resolves with the count. */
-async function insertCustomers(services, profiles, { signal, onProgress } = {}) {
-  const { clock, database, generateId, regionCode } = services;
+async function insertCustomers({ clock, database, generateId, regionCode }, profiles, task) {
   const now = clock.getNow().toISOString();
-  const yieldIfDue = createYielder();
-  const rows = [];
-  for (const profile of profiles) {
+  function buildRow(profile) {
     const identity = { id: generateId(), squareCustomerId: profile.id };
-    rows.push(
-      buildCustomerRow({ ...profile, ...identity, createdAt: now, updatedAt: now }, regionCode),
+    return buildCustomerRow(
+      { ...profile, ...identity, createdAt: now, updatedAt: now },
+      regionCode,
     );
-    if (rows.length % PROGRESS_INTERVAL_ROW_COUNT === 0) {
-      onProgress?.(rows.length / profiles.length);
-    }
-    await yieldIfDue();
-    if (signal?.aborted) {
-      return 0;
-    }
   }
+  const rows = await mapWithProgress(profiles, buildRow, task);
   return database.runTransaction(async transaction => {
     // Another import may have linked some of the profiles while the rows were built.
     const profileIds = profiles.map(profile => profile.id);
@@ -46,9 +36,9 @@ export async function importProfile(services, squareCustomerId) {
 }
 
 /**
- * Imports the unskipped profiles that share no phone or email with a customer. `options` holds an
- * abort `signal`, after which nothing is imported, and `onProgress(fraction)`.
+ * Imports the unskipped profiles that share no phone or email with a customer. An aborted `task`
+ * imports nothing.
  */
-export async function importAllProfiles(services, options) {
-  return insertCustomers(services, await listImportableProfiles(services.database), options);
+export async function importAllProfiles(services, task) {
+  return insertCustomers(services, await listImportableProfiles(services.database), task);
 }

@@ -68,7 +68,7 @@ test('an aborted import adds no customer', async () => {
 
   const pendingImport = importAllProfiles(services, { signal: abortController.signal });
   abortController.abort();
-  await pendingImport;
 
+  await expect(pendingImport).rejects.toMatchObject({ code: 'CANCELLED' });
   expect(await countCustomers(services.database)).toBe(0);
 });
