@@ -3,8 +3,8 @@ import { createSqliteDriver } from '../../dev/node/sqliteDriver';
 import { createDatabase } from '../../src/database/createDatabase';
 
 /**
- * Returns `services` with a newly opened database, calling `beforeCall(callIndex)` before each
- * later SQL statement, file operation and archive read. The caller closes that database.
+ * Returns `services` with a newly opened database, calling `beforeCall(callIndex, firstArgument)`
+ * before each later SQL statement, file operation and archive read or write. The caller closes that database.
  */
 export async function interceptStorageCalls(services, dataDirectory, beforeCall) {
   let callCount = null;
@@ -14,7 +14,7 @@ export async function interceptStorageCalls(services, dataDirectory, beforeCall)
       method =>
       (...parameters) => {
         if (callCount !== null) {
-          beforeCall(callCount++);
+          beforeCall(callCount++, parameters[0]);
         }
         return method(...parameters);
       };
@@ -34,10 +34,11 @@ export async function interceptStorageCalls(services, dataDirectory, beforeCall)
     },
   });
   await database.open();
-  const { joinPath, openReader } = services.files;
+  const { joinPath, openReader, openWriter } = services.files;
   const files = interceptMethods({
     ...services.files,
     openReader: uri => interceptMethods(openReader(uri)),
+    openWriter: uri => interceptMethods(openWriter(uri)),
   });
   callCount = 0;
   return { ...services, database, files: { ...files, joinPath } };

@@ -5,6 +5,9 @@ import { getProfile, updateProfile } from './profileRepository';
 import { listServiceTypes, upsertServiceTypes } from './serviceTypeRepository';
 import { listSquareBackupRecords, replaceSquareBackupRecords } from './squareBackupRepository';
 
+// A negative cache_size is in KiB. SQLite's default of 2 MB makes a large restore twice as slow.
+const RESTORE_CACHE_SIZE = -64_000;
+
 // Each customer's latest note comes first, so that a restore writes each Due entry once.
 async function listAllNotes(database) {
   const rows = await database.getAll(
@@ -29,8 +32,7 @@ export async function listBackupRecords(transaction) {
   };
 }
 
-/** `customerRows`, `noteRows` and `photoRows` come from their repositories' row builders. */
-export async function replaceBackupRecords(
+async function replaceRows(
   transaction,
   { profile, serviceTypes, customerRows, noteRows, photoRows, squareSkips, squareAliases },
 ) {
@@ -44,12 +46,27 @@ export async function replaceBackupRecords(
   await replaceSquareBackupRecords(transaction, { squareSkips, squareAliases });
 }
 
-export function countRecords(database) {
+/** `customerRows`, `noteRows` and `photoRows` of `rows` come from their repositories' builders. */
+export async function replaceBackupRecords(transaction, rows) {
+  const { cache_size: previousCacheSize } = await transaction.getFirst('PRAGMA cache_size');
+  await transaction.execute(`PRAGMA cache_size = ${RESTORE_CACHE_SIZE}`);
+  try {
+    await replaceRows(transaction, rows);
+  } finally {
+    await transaction.execute(`PRAGMA cache_size = ${previousCacheSize}`);
+  }
+}
+
+/** `phoneOnlyNoteCount` counts the notes whose id is not in `backupNoteIds`. */
+export function countRecords(database, backupNoteIds) {
   return database.getFirst(
     `SELECT (SELECT count(*) FROM customer) AS customerCount,
        (SELECT count(*) FROM serviceNote) AS noteCount,
        (SELECT count(*) FROM photo) AS photoCount,
-       (SELECT count(*) FROM noteDraft) AS draftCount`,
+       (SELECT count(*) FROM noteDraft) AS draftCount,
+       (SELECT count(*) FROM serviceNote WHERE id NOT IN (SELECT value FROM json_each(?)))
+         AS phoneOnlyNoteCount`,
+    [JSON.stringify(backupNoteIds)],
   );
 }
 

@@ -53,15 +53,17 @@ export const scenes = [
     });
     await startBackup(helpers);
   }),
-  defineScene('exported-with-missing-photos', 'Last backup made today', async helpers => {
+  defineScene('exported-with-photo-warnings', 'Last backup made today', async helpers => {
     await helpers.services.evaluate(async ({ database, files }) => {
       const { name } = await database.getFirst('SELECT name FROM photoDirectory');
       const directoryUri = files.joinPath(files.documentDirectoryUri, name);
-      const fileNames = files.listNames(directoryUri).slice(0, 2);
-      fileNames.forEach(fileName => files.deleteFile(files.joinPath(directoryUri, fileName)));
+      const uris = files.listNames(directoryUri).map(name => files.joinPath(directoryUri, name));
+      files.deleteFile(uris[0]);
+      files.writeFile(uris[1], 'damaged');
     });
     await startBackup(helpers);
   }),
+  defineScene('exported', 'Last backup made today', startBackup),
   defineScene('export-no-space', 'enough storage', async helpers => {
     await helpers.services.evaluate(({ faults }) => (faults.isDiskFull = true));
     await startBackup(helpers);

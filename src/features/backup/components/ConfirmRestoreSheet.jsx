@@ -3,6 +3,7 @@ import { Notice } from '../../../components/Notice';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { formatIsoDate } from '../../../utils/dates';
+import { joinPresent } from '../../../utils/text';
 import { formatByteSize } from '../utils/formatByteSize';
 import { CountComparison } from './CountComparison';
 
@@ -12,10 +13,18 @@ function formatWarning(phoneCounts, formatCount, isCompact) {
   if (!phoneCounts) {
     return 'This replaces the damaged records on this phone. Vanbook keeps the damaged file and its photos.';
   }
-  const { draftCount } = phoneCounts;
-  const drafts = draftCount > 0 ? `, including ${formatCount(draftCount, 'unsaved draft')}` : '';
-  const warning = `This replaces everything now in Vanbook${drafts}.`;
-  // In the compact layout a second sentence pushes the buttons off the screen.
+  const { phoneOnlyNoteCount, draftCount } = phoneCounts;
+  const losses = joinPresent(
+    [
+      phoneOnlyNoteCount > 0 && formatCount(phoneOnlyNoteCount, 'service note'),
+      draftCount > 0 && formatCount(draftCount, 'unsaved draft'),
+    ],
+    ' and ',
+  );
+  const warning = losses
+    ? `This replaces everything. You’ll lose ${losses} not in the backup.`
+    : 'This replaces everything now in Vanbook.';
+  // In the compact layout a further sentence pushes the buttons off the screen.
   return isCompact
     ? warning
     : `${warning} If anything goes wrong, your current records stay as they are.`;

@@ -32,7 +32,13 @@ export function ExportButton() {
       {isSuccess && result.missingPhotoCount > 0 && (
         <Notice
           tone="warning"
-          message={`${formatCount(result.missingPhotoCount, 'photo')} couldn’t be found on this phone. Everything else is in the backup.`}
+          message={`${formatCount(result.missingPhotoCount, 'photo')} couldn’t be found or read on this phone. Everything else is in the backup.`}
+        />
+      )}
+      {isSuccess && result.damagedPhotoCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`The backup includes ${formatCount(result.damagedPhotoCount, 'damaged photo')} from this phone that may not open. Keep your older backups too.`}
         />
       )}
       {error?.code !== 'CANCELLED' && <ErrorNotice error={error} />}
@@ -41,7 +47,7 @@ export function ExportButton() {
         <ProgressSheet
           title="Making your backup"
           label={LABELS_BY_STAGE[progress?.stage] ?? 'Getting ready'}
-          progress={progress}
+          fraction={progress?.fraction}
           onCancel={abort}
         />
       )}

@@ -3,30 +3,21 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Sheet } from '../../../components/Sheet';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../theme/ThemeProvider';
 
-/**
- * `progress` is the last argument of an operation's onProgress, if any; a stage without counts
- * comes last and fills the bar. Only the button cancels, so that a stray tap does not.
- */
-export function ProgressSheet({ title, label, progress, onCancel }) {
+/** Only the button cancels, so that a stray tap does not. Without `onCancel` it is disabled. */
+export function ProgressSheet({ title, label, fraction = 0, onCancel }) {
   const { colors } = useTheme();
-  const { formatNumber } = useFormatters();
-  const { completedCount, totalCount } = progress ?? {};
-  const fraction = totalCount ? completedCount / totalCount : Number(Boolean(progress));
   return (
     <Sheet title={title} subtitle="Keep Vanbook open until this finishes.">
       <View style={styles.status}>
         <ActivityIndicator aria-hidden color={colors.accent} />
-        <View style={styles.text}>
-          <AppText aria-live="polite">{label}</AppText>
-          {totalCount ? (
-            <AppText variant="detail" color="textMuted">
-              {formatNumber(completedCount)} of {formatNumber(totalCount)}
-            </AppText>
-          ) : null}
-        </View>
+        <AppText aria-live="polite" style={styles.label}>
+          {label}
+        </AppText>
+        <AppText aria-hidden variant="detail" color="textMuted" style={styles.percent}>
+          {Math.round(fraction * 100)}%
+        </AppText>
       </View>
       <ProgressBar label={title} fraction={fraction} style={styles.bar} />
       <Button label="Cancel" variant="secondary" disabled={!onCancel} onPress={onCancel} />
@@ -36,13 +27,7 @@ export function ProgressSheet({ title, label, progress, onCancel }) {
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 4 },
-  text: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
+  label: { flex: 1 },
+  percent: { fontVariant: ['tabular-nums'] },
   bar: { marginBottom: 8 },
 });

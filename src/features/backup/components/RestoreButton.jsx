@@ -8,9 +8,7 @@ import { ProgressSheet } from './ProgressSheet';
 
 const RESTORE_LABELS_BY_STAGE = {
   photos: 'Copying photos',
-  customers: 'Preparing customers',
-  notes: 'Preparing service notes',
-  photoRows: 'Preparing captions',
+  records: 'Preparing your records',
   commit: 'Saving your records',
 };
 
@@ -18,7 +16,6 @@ const RESTORE_LABELS_BY_STAGE = {
 export function RestoreButton({ variant = 'secondary', isDatabaseDamaged = false }) {
   const { step, startRestore, cancelRestore, dismissError } = useRestoreFlow(isDatabaseDamaged);
   const { name: stepName, ...stepProps } = step ?? {};
-  const stage = step?.progress?.stage;
   return (
     <>
       <Button
@@ -30,7 +27,7 @@ export function RestoreButton({ variant = 'secondary', isDatabaseDamaged = false
       />
       {stepName === 'inspect' && (
         <ProgressSheet
-          {...stepProps}
+          fraction={step.fraction}
           title="Opening the backup"
           label="Checking records"
           onCancel={cancelRestore}
@@ -39,10 +36,10 @@ export function RestoreButton({ variant = 'secondary', isDatabaseDamaged = false
       {stepName === 'confirm' && <ConfirmRestoreSheet {...stepProps} onCancel={cancelRestore} />}
       {stepName === 'restore' && (
         <ProgressSheet
-          {...stepProps}
+          fraction={step.fraction}
           title="Restoring"
-          label={RESTORE_LABELS_BY_STAGE[stage] ?? 'Getting ready'}
-          onCancel={stage === 'commit' ? undefined : cancelRestore}
+          label={RESTORE_LABELS_BY_STAGE[step.stage] ?? 'Getting ready'}
+          onCancel={step.stage === 'commit' ? undefined : cancelRestore}
         />
       )}
       {stepName === 'confirmMissingPhotos' && (

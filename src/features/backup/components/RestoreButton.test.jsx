@@ -7,6 +7,7 @@ import {
   exportArchive,
   readUserData,
 } from '../../../../tests/support/backups';
+import { buildNote, insertRecords } from '../../../../tests/support/records';
 import { openTab, press, renderApp } from '../../../../tests/support/renderApp';
 import {
   createDataDirectory,
@@ -70,14 +71,16 @@ test('keeps the data and deletes the picked copy on Cancel', async () => {
   expect(fs.readdirSync(services.files.cacheDirectoryUri)).toEqual([]);
 });
 
-test('warns that drafts are replaced too', async () => {
+test('counts the notes and drafts that the backup lacks', async () => {
   const services = await createServicesWithCustomers(['Dana']);
   const [{ id: customerId, updatedAt }] = (await readUserData(services)).customers;
+  const ownArchive = await exportArchive(services);
+  await insertRecords(services, { notes: [buildNote({ id: customerId })] });
   await upsertDraft(services.database, { noteId: 'new', customerId, isNewNote: true, updatedAt });
 
-  await pickArchive(await openBackupScreen(services), archive);
+  await pickArchive(await openBackupScreen(services), ownArchive);
 
-  expect(await screen.findByText(/including 1 unsaved draft\./)).toBeOnTheScreen();
+  expect(await screen.findByText(/lose 1 service note and 1 unsaved draft not/)).toBeOnTheScreen();
 });
 
 test('asks before it continues without a damaged photo', async () => {
@@ -152,6 +155,19 @@ describe('with a damaged database', () => {
 
     await screen.findByText(/isn’t a Vanbook backup/);
     expect(readKeptDatabases(dataDirectory)).toEqual([]);
+  });
+
+  test('offers the restore again when it fails after the damaged file is renamed', async () => {
+    const { services } = await createDamagedPhone('serviceNote');
+    await pickArchive(await openBackupScreen(services), archive);
+    await screen.findByText('Restore this backup?');
+    services.files.moveFile = () => Promise.reject(new Error('ENOSPC'));
+
+    await press('Replace and restore');
+
+    expect(await screen.findByText(/^The restore didn’t finish/)).toBeOnTheScreen();
+    expect(await screen.findByText('Plumbing')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Restore from a backup' })).toBeOnTheScreen();
   });
 
   test('restores from Settings when the file opens but a table is corrupt', async () => {

@@ -3,16 +3,17 @@ import { useDispatch } from 'react-redux';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { baseApi } from '../../../store/baseApi';
+import { throwIfAborted } from '../../../utils/tasks';
 import { countPhoneRecords } from '../operations/countPhoneRecords';
 import { inspectBackup } from '../operations/inspectBackup';
 import { restoreBackup } from '../operations/restoreBackup';
 import { runWithPickedFile } from '../operations/temporaryFiles';
-import { throwIfAborted } from '../utils/mapWithProgress';
 import { useAbortController } from './useAbortController';
 
 /**
  * Runs a restore from the picker to the remount. `step` is null, or has a `name` and its values:
- * pick; inspect and restore `{ progress }`; confirm `{ backup, phoneCounts, onConfirm }`;
+ * pick; inspect `{ fraction }`; restore `{ stage, fraction }`;
+ * confirm `{ backup, phoneCounts, onConfirm }`;
  * confirmMissingPhotos `{ missingPhotoCount, photoCount, onConfirm }`; error `{ error }`.
  */
 export function useRestoreFlow(isDatabaseDamaged) {
@@ -36,14 +37,10 @@ export function useRestoreFlow(isDatabaseDamaged) {
   }
 
   async function restoreFile(uri, signal) {
-    const showProgress = name => progress => setStep({ name, progress });
     setStep({ name: 'inspect' });
-    const phoneCounts = isDatabaseDamaged ? null : await countPhoneRecords(services);
-    const backup = await inspectBackup(services, {
-      uri,
-      signal,
-      onProgress: showProgress('inspect'),
-    });
+    const task = { signal, onProgress: fraction => setStep({ name: 'inspect', fraction }) };
+    const backup = await inspectBackup(services, { uri, task });
+    const phoneCounts = isDatabaseDamaged ? null : await countPhoneRecords(services, backup);
     if (!(await requestConfirmation(signal, { name: 'confirm', backup, phoneCounts }))) {
       return;
     }
@@ -52,7 +49,7 @@ export function useRestoreFlow(isDatabaseDamaged) {
       backup,
       isDatabaseDamaged: phoneCounts === null,
       signal,
-      onProgress: showProgress('restore'),
+      onProgress: progress => setStep({ name: 'restore', ...progress }),
       confirmMissingPhotos: missingPhotoCount =>
         requestConfirmation(signal, {
           name: 'confirmMissingPhotos',
@@ -71,7 +68,14 @@ export function useRestoreFlow(isDatabaseDamaged) {
       await runWithPickedFile(services, uri => restoreFile(uri, signal));
       setStep(null);
     } catch (error) {
-      setStep(signal.aborted ? null : { name: 'error', error });
+      if (error.code === 'RECOVERY_INCOMPLETE') {
+        // The cached screens belong to the closed database. The remount would close an error sheet.
+        dispatch(baseApi.util.resetApiState());
+        toast.showError(error);
+        setStep(null);
+      } else {
+        setStep(signal.aborted ? null : { name: 'error', error });
+      }
     }
   }
 

@@ -2,10 +2,10 @@ import { listBackupRecords } from '../../../database/repositories/backupReposito
 import { getBackupState, recordBackup } from '../../../database/repositories/backupStateRepository';
 import { formatIsoDate } from '../../../utils/dates';
 import { createShareDirectory } from '../../../utils/sharedFiles';
+import { throwIfAborted } from '../../../utils/tasks';
 import { getPhotoDirectoryUri } from '../../photos/operations/photoDirectory';
 import { readBackupEntries } from '../utils/backupEntries';
 import { createBackupError } from '../utils/backupErrors';
-import { throwIfAborted } from '../utils/mapWithProgress';
 import { sumPhotoByteSizes } from '../utils/sumPhotoByteSizes';
 import { assertFreeSpace, runWithFileReader, runWithScreenAwake } from './deviceResources';
 import { writeArchive } from './writeArchive';
@@ -40,16 +40,17 @@ async function createBackupFile(services, { snapshot, signal, onProgress }) {
   const temporaryUri = files.joinPath(directoryUri, `${fileName}.partial`);
   assertFreeSpace(services, sumPhotoByteSizes(snapshot.records.photos));
   try {
-    const photos = await writeArchive(services, {
+    const photoCounts = await writeArchive(services, {
       uri: temporaryUri,
       snapshot,
       signal,
       onProgress,
     });
-    await verifyArchive(services, temporaryUri, photos.length);
+    const photoCount = snapshot.records.photos.length - photoCounts.missingPhotoCount;
+    await verifyArchive(services, temporaryUri, photoCount);
     throwIfAborted(signal);
     await files.moveFile(temporaryUri, uri);
-    return { uri, missingPhotoCount: snapshot.records.photos.length - photos.length };
+    return { uri, ...photoCounts };
   } catch (error) {
     files.deleteDirectory(directoryUri);
     throw error;
@@ -57,16 +58,16 @@ async function createBackupFile(services, { snapshot, signal, onProgress }) {
 }
 
 /**
- * Writes the archive, opens the share sheet, and resolves with `{ uri, missingPhotoCount }`.
- * `onProgress` receives the stages 'photos', 'records' and 'share'. An aborted `signal` rejects
- * with the code CANCELLED.
+ * Writes the archive, opens the share sheet, and resolves with its `uri` and writeArchive's counts.
+ * `onProgress` receives `{ stage, fraction }` for the stages 'photos', 'records' and 'share'. An
+ * aborted `signal` rejects with the code CANCELLED.
  */
 export async function exportBackup(services, { signal, onProgress } = {}) {
   const snapshot = await readSnapshot(services);
   const result = await runWithScreenAwake(services, () =>
     createBackupFile(services, { snapshot, signal, onProgress }),
   );
-  onProgress?.({ stage: 'share' });
+  onProgress?.({ stage: 'share', fraction: 1 });
   await services.shareSheet.shareFile(result.uri, {
     mimeType: 'application/zip',
     title: 'Save your backup',

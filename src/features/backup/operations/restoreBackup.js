@@ -1,6 +1,8 @@
 import { replaceBackupRecords } from '../../../database/repositories/backupRepository';
 import { getBackupState, recordBackup } from '../../../database/repositories/backupStateRepository';
 import { switchPhotoDirectory } from '../../../database/repositories/photoDirectoryRepository';
+import { getPhotoDirectoryUri } from '../../photos/operations/photoDirectory';
+import { createBackupError } from '../utils/backupErrors';
 import { sumPhotoByteSizes } from '../utils/sumPhotoByteSizes';
 import { assertFreeSpace, runWithScreenAwake } from './deviceResources';
 import { prepareRestore } from './prepareRestore';
@@ -28,8 +30,13 @@ async function restoreIntoCurrentDatabase(services, options) {
   // An interrupted restore may still occupy the space that this one needs.
   await deleteUnusedPhotoDirectories(services);
   assertFreeSpace(services, getRequiredByteCount(options.backup));
+  const fallbackDirectoryUri = await getPhotoDirectoryUri(services);
   await runWithStagingDirectory(services, async ({ name, uri }) => {
-    const rows = await prepareRestore(services, uri, options);
+    const rows = await prepareRestore(
+      services,
+      { directoryUri: uri, fallbackDirectoryUri },
+      options,
+    );
     await commitRestore(services, rows, name, options.backup);
   });
 }
@@ -44,20 +51,25 @@ async function restoreIntoNewDatabase(services, options) {
   assertFreeSpace(services, getRequiredByteCount(options.backup));
   const temporaryUri = getTemporaryPhotoDirectoryUri(services);
   files.createDirectory(temporaryUri);
-  const rows = await prepareRestore(services, temporaryUri, options);
-  await database.renameFiles(`.damaged-${generateId()}`);
-  await database.open();
-  await runWithStagingDirectory(services, async ({ name, uri }) => {
-    for (const { fileName } of rows.photoRows) {
-      await files.moveFile(files.joinPath(temporaryUri, fileName), files.joinPath(uri, fileName));
-    }
-    await commitRestore(services, rows, name, options.backup);
-  });
+  const rows = await prepareRestore(services, { directoryUri: temporaryUri }, options);
+  try {
+    await database.renameFiles(`.damaged-${generateId()}`);
+    await database.open();
+    await runWithStagingDirectory(services, async ({ name, uri }) => {
+      for (const { fileName } of rows.photoRows) {
+        await files.moveFile(files.joinPath(temporaryUri, fileName), files.joinPath(uri, fileName));
+      }
+      await commitRestore(services, rows, name, options.backup);
+    });
+  } catch (error) {
+    throw createBackupError('RECOVERY_INCOMPLETE', error.message, error);
+  }
 }
 
 /**
  * Replaces all data with `options.backup`, from inspectBackup. A rejection leaves the previous
- * data; its code is CANCELLED when the user stopped the restore.
+ * data; its code is CANCELLED when the user stopped the restore. The exception is the code
+ * RECOVERY_INCOMPLETE: the damaged database is closed and may be renamed, and no new one is filled.
  *
  * @param {object} options
  * @param {(missingPhotoCount: number) => Promise<boolean>} [options.confirmMissingPhotos] Asked
@@ -65,8 +77,8 @@ async function restoreIntoNewDatabase(services, options) {
  * @param {boolean} [options.isDatabaseDamaged] Keeps the database file under another name and
  *   restores into a new one.
  * @param {AbortSignal} [options.signal] Effective until the stage 'commit'.
- * @param {Function} [options.onProgress] Receives the stages 'photos', 'customers', 'notes',
- *   'photoRows' and 'commit'.
+ * @param {Function} [options.onProgress] Receives `{ stage, fraction }` for the stages 'photos',
+ *   'records' and 'commit'.
  */
 export function restoreBackup(services, options) {
   const restore = options.isDatabaseDamaged ? restoreIntoNewDatabase : restoreIntoCurrentDatabase;

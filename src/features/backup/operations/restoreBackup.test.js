@@ -109,6 +109,25 @@ test('extracts no entry that data.json does not list', async () => {
   await expectOnlyData(archivedData);
 });
 
+test('keeps the copy on the phone of a photo that is damaged in the archive', async () => {
+  const ownArchive = await exportArchive(services);
+
+  await restoreArchive(services, corruptArchive(ownArchive, 'Previous photo 0'));
+
+  await expectOnlyData(previousData);
+});
+
+test('reports a fraction that never decreases', async () => {
+  const fractions = [];
+
+  await restoreArchive(services, archive, {
+    onProgress: ({ fraction }) => fractions.push(fraction),
+  });
+
+  expect(fractions.length).toBeGreaterThan(archivedData.photos.length);
+  expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
+});
+
 describe('with one missing and one damaged photo', () => {
   let damagedArchive;
 
@@ -145,18 +164,15 @@ describe('with one missing and one damaged photo', () => {
   );
 });
 
-test.each(['photos', 'customers', 'notes', 'photoRows'])(
-  'changes nothing when cancelled at stage %s',
-  async abortStage => {
-    const controller = new AbortController();
-    const onProgress = ({ stage }) => stage === abortStage && controller.abort();
+test.each(['photos', 'records'])('changes nothing when cancelled at stage %s', async abortStage => {
+  const controller = new AbortController();
+  const onProgress = ({ stage }) => stage === abortStage && controller.abort();
 
-    const result = restoreArchive(services, archive, { signal: controller.signal, onProgress });
+  const result = restoreArchive(services, archive, { signal: controller.signal, onProgress });
 
-    await expect(result).rejects.toMatchObject({ code: 'CANCELLED' });
-    await expectOnlyData(previousData);
-  },
-);
+  await expect(result).rejects.toMatchObject({ code: 'CANCELLED' });
+  await expectOnlyData(previousData);
+});
 
 test.each([false, true])(
   'changes nothing when space is short, with isDatabaseDamaged %s',

@@ -92,6 +92,24 @@ test('a failure at any storage call leaves the old data, or the new data and a s
   expect(stateNames).toEqual(new Set(['Old', 'New', 'No failure']));
 });
 
+test('a failed COMMIT and a failed ROLLBACK leave the old photos', async () => {
+  const dataDirectory = copyOldData();
+  let isSwitched = false;
+  function failAfterSwitch(_callIndex, sql) {
+    isSwitched ||= /^UPDATE photoDirectory/.test(sql);
+    if (isSwitched && ['COMMIT', 'ROLLBACK'].includes(sql)) {
+      throw new Error(`Injected failure of ${sql}`);
+    }
+  }
+  const unopenedServices = createUnopenedTestServices(dataDirectory);
+  const services = await interceptStorageCalls(unopenedServices, dataDirectory, failAfterSwitch);
+
+  await expect(restoreArchive(services, archive)).rejects.toThrow('Injected failure');
+
+  await services.database.close();
+  expect(await verifyStateAfterLaunch(dataDirectory)).toBe('Old');
+});
+
 test('SIGKILL at any storage call leaves all of the old data or all of the new', async () => {
   const scriptPath = bundleRestoreProcess();
   const archivePath = path.join(path.dirname(scriptPath), 'backup.zip');

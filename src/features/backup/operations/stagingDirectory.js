@@ -10,7 +10,8 @@ const enqueue = createSerialQueue();
 
 async function deleteUnusedDirectories({ database, files }) {
   try {
-    for (const name of await listUnusedPhotoDirectoryNames(database)) {
+    // BEGIN fails after a failed ROLLBACK, where a plain read would return an uncommitted switch.
+    for (const name of await database.runTransaction(listUnusedPhotoDirectoryNames)) {
       files.deleteDirectory(files.joinPath(files.documentDirectoryUri, name));
       await deletePhotoDirectoryRow(database, name);
     }

@@ -16,6 +16,8 @@ const USER_MESSAGES = {
   BACKUP_DANGLING_ID:
     'Some records in this backup belong to a customer, job or service type that isn’t in it. Try another backup.',
   BACKUP_TOO_LARGE: `This backup is too large. Vanbook handles up to ${MAX_ENTRY_COUNT} files, ${formatByteSize(MAX_DATA_BYTE_SIZE)} of records and ${formatByteSize(MAX_PHOTO_BYTE_SIZE)} a photo.`,
+  RECOVERY_INCOMPLETE:
+    'The restore didn’t finish. Your backup file is unchanged. Check your phone’s storage, then restore it again.',
   EXPORT_UNREADABLE: 'The backup file wasn’t written correctly. Please try again.',
 };
 

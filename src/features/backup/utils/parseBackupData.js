@@ -1,3 +1,4 @@
+import { createSubtask, mapWithProgress } from '../../../utils/tasks';
 import { createBackupError } from './backupErrors';
 import {
   BACKUP_SCHEMA_VERSION,
@@ -7,7 +8,6 @@ import {
   PROFILE_FIELDS,
   UNIQUE_FIELDS,
 } from './backupFields';
-import { mapWithProgress } from './mapWithProgress';
 
 const createRecordError = message => createBackupError('BACKUP_INVALID_RECORD', message);
 
@@ -65,19 +65,20 @@ function assertForeignKeys(records) {
  * Validates the text of data.json and resolves with `{ createdAt, records }`. `records` holds the
  * profile and one array for each key of FIELDS_BY_TABLE, without any field the format lacks.
  */
-export async function parseBackupData(text, { signal, onProgress }) {
+export async function parseBackupData(text, task) {
   const data = parseJson(text);
   assertSchemaVersion(data?.schemaVersion);
   const { createdAt } = parseRecord(data, { createdAt: isTimestamp }, 'data');
   const records = { profile: parseRecord(data.profile, PROFILE_FIELDS, 'profile') };
-  for (const [table, fields] of Object.entries(FIELDS_BY_TABLE)) {
+  const tables = Object.keys(FIELDS_BY_TABLE);
+  for (const [tableIndex, table] of tables.entries()) {
     if (!Array.isArray(data[table])) {
       throw createRecordError(`${table} is not an array`);
     }
     records[table] = await mapWithProgress(
       data[table],
-      (source, index) => parseRecord(source, fields, `${table}[${index}]`),
-      { stage: table, signal, onProgress },
+      (source, index) => parseRecord(source, FIELDS_BY_TABLE[table], `${table}[${index}]`),
+      createSubtask(task, tableIndex / tables.length, (tableIndex + 1) / tables.length),
     );
   }
   assertUniqueValues(records);

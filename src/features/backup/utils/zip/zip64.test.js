@@ -6,7 +6,7 @@ import path from 'node:path';
 import { createNodeFiles } from '../../../../../dev/node/nodeFiles';
 import { createDataDirectory, TEST_NOW } from '../../../../../tests/support/testServices';
 import { MAX_ENTRY_COUNT } from '../backupLimits';
-import { decodeEntry } from './entryCodec';
+import { decodeTextEntry } from './entryCodec';
 import { readZipDirectory } from './zipReader';
 import { MAX_UINT16, METHOD_STORED } from './zipRecords';
 import { createZipWriter } from './zipWriter';
@@ -45,7 +45,7 @@ async function readLastEntry(archivePath) {
   const reader = createNodeFiles(path.dirname(archivePath)).openReader(archivePath);
   try {
     const entries = await readZipDirectory(reader);
-    const text = await decodeEntry(reader, entries.at(-1), 'string');
+    const text = await decodeTextEntry(reader, entries.at(-1));
     return { entryCount: entries.length, headerOffset: entries.at(-1).headerOffset, text };
   } finally {
     reader.close();
