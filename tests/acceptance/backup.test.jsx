@@ -22,7 +22,7 @@ test('acceptance 9: a backup restores its counts and photos onto an empty instal
   newPhone.documentPicker.queueFile('backup.zip', archive);
   await press('Restore from a backup');
   expect(await screen.findByLabelText('Customers: 2 in backup, 0 on phone')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Service notes: 2 in backup, 0 on phone')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Jobs: 2 in backup, 0 on phone')).toBeOnTheScreen();
   expect(screen.getByLabelText('Photos: 4 in backup, 0 on phone')).toBeOnTheScreen();
   await press('Replace and restore');
 

@@ -74,7 +74,7 @@ export const scenes = [
   defineScene('inspect-progress', 'Opening the backup', pickArchive, {
     prepare: ({ faults }) => (faults.pendingReadPattern = /quick_check/),
   }),
-  defineScene('confirm', 'Restore this backup?', pickArchive),
+  defineScene('confirm', 'Restore backup?', pickArchive),
   defineScene('restore-progress', 'Saving your records', async helpers => {
     await helpers.services.evaluate(({ database }) => {
       database.runTransaction = () => new Promise(() => {});
@@ -96,7 +96,7 @@ export const scenes = [
     scenario,
     async run(_page, helpers) {
       await pickArchive(helpers);
-      await helpers.waitForText('Restore this backup?');
+      await helpers.waitForText('Restore backup?');
     },
   })),
   {

@@ -16,7 +16,7 @@ function formatWarning(phoneCounts, formatCount, isCompact) {
   const { phoneOnlyNoteCount, draftCount } = phoneCounts;
   const losses = joinPresent(
     [
-      phoneOnlyNoteCount > 0 && formatCount(phoneOnlyNoteCount, 'service note'),
+      phoneOnlyNoteCount > 0 && formatCount(phoneOnlyNoteCount, 'job'),
       draftCount > 0 && formatCount(draftCount, 'unsaved draft'),
     ],
     ' and ',
@@ -36,7 +36,7 @@ export function ConfirmRestoreSheet({ backup, phoneCounts, onConfirm, onCancel }
   const createdDate = formatDateParts(formatIsoDate(new Date(backup.createdAt)), FULL_DATE);
   return (
     <ConfirmSheet
-      title="Restore this backup?"
+      title="Restore backup?"
       subtitle={`Made ${createdDate} · ${formatByteSize(backup.byteSize, formatNumber)}`}
       confirmLabel="Replace and restore"
       confirmVariant={phoneCounts?.customerCount === 0 ? 'primary' : 'danger'}

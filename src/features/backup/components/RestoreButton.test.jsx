@@ -62,7 +62,7 @@ test('shows the restored customers and none of the previous ones', async () => {
 
 test('keeps the data and deletes the picked copy on Cancel', async () => {
   const services = await pickFromBackupScreen(archive);
-  await screen.findByText('Restore this backup?');
+  await screen.findByText('Restore backup?');
 
   await press('Cancel');
 
@@ -80,7 +80,7 @@ test('counts the notes and drafts that the backup lacks', async () => {
 
   await pickArchive(await openBackupScreen(services), ownArchive);
 
-  expect(await screen.findByText(/lose 1 service note and 1 unsaved draft not/)).toBeOnTheScreen();
+  expect(await screen.findByText(/lose 1 job and 1 unsaved draft not/)).toBeOnTheScreen();
 });
 
 test('asks before it continues without a damaged photo', async () => {
@@ -101,7 +101,7 @@ test('explains a truncated file and offers the picker again', async () => {
   services.documentPicker.queueFile('backup.zip', archive);
   await press('Choose a file');
 
-  expect(await screen.findByText('Restore this backup?')).toBeOnTheScreen();
+  expect(await screen.findByText('Restore backup?')).toBeOnTheScreen();
 });
 
 describe('with a damaged database', () => {
@@ -160,7 +160,7 @@ describe('with a damaged database', () => {
   test('offers the restore again when it fails after the damaged file is renamed', async () => {
     const { services } = await createDamagedPhone('serviceNote');
     await pickArchive(await openBackupScreen(services), archive);
-    await screen.findByText('Restore this backup?');
+    await screen.findByText('Restore backup?');
     services.files.moveFile = () => Promise.reject(new Error('ENOSPC'));
 
     await press('Replace and restore');
