@@ -35,9 +35,20 @@ async function scanCalendar(services, today, marginDayCount) {
   const missingEvents = expectedEvents.filter(
     ({ eventId, noteId }) => noteIdsByEventId.get(eventId) !== noteId,
   );
+  const expectedNoteIdsByEventId = new Map(
+    expectedEvents.map(({ eventId, noteId }) => [eventId, noteId]),
+  );
+  const otherEvents = events.filter(
+    ({ id, noteId }) => expectedNoteIdsByEventId.get(id) !== noteId,
+  );
   const unlinkedEvents = await filterUnlinkedEvents(
     database,
-    events.map(({ id, noteId, customerId, date }) => ({ eventId: id, noteId, customerId, date })),
+    otherEvents.map(({ id, noteId, customerId, date }) => ({
+      eventId: id,
+      noteId,
+      customerId,
+      date,
+    })),
   );
   await insertCalendarTasks(database, [...missingEvents, ...unlinkedEvents]);
 }
