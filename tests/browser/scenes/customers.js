@@ -13,6 +13,7 @@ const createCardScene = (name, customerName) => ({
   async run(page, { openCustomer, getControl }) {
     await openCustomer(customerName);
     await getControl('New service note').waitFor();
+    await page.getByLabel('Loading').waitFor({ state: 'hidden' });
   },
 });
 
@@ -23,6 +24,14 @@ export const scenes = [
     async run(page, { press, waitForText }) {
       await press('Next due', 'radio');
       await waitForText('Dana Whitfield');
+    },
+  },
+  {
+    name: 'list-later-due-date',
+    async run(page, { fill, press, waitForText }) {
+      await fill(SEARCH_LABEL, 'am');
+      await press('Next due', 'radio');
+      await waitForText(/^Due [A-Z]/);
     },
   },
   {

@@ -23,11 +23,12 @@ const SORT_OPTIONS = [
 
 const getItemType = item => item.type;
 
-function buildListItems(customers, notes, query) {
+function buildListItems(customers, notes, { query, sortKey }) {
   const customerItems = customers.map(customer => ({
     type: 'customer',
     id: customer.id,
     customer,
+    sortKey,
   }));
   if (notes.length === 0) {
     return customerItems;
@@ -42,7 +43,9 @@ function buildListItems(customers, notes, query) {
 function renderItem({ item }) {
   switch (item.type) {
     case 'customer':
-      return <CustomerRow customer={item.customer} />;
+      return (
+        <CustomerRow customer={item.customer} showsLaterDueDate={item.sortKey === 'nextDue'} />
+      );
     case 'noCustomer':
       return <NoMatchesState query={item.query} isInline />;
     case 'noteHeader':
@@ -89,7 +92,7 @@ export const CustomerList = memo(function CustomerList({ query }) {
     <PagedList
       ref={listRef}
       query={customerQuery}
-      data={buildListItems(customers, customerQuery.hasNextPage ? [] : notes, query)}
+      data={buildListItems(customers, customerQuery.hasNextPage ? [] : notes, { query, sortKey })}
       renderItem={renderItem}
       getItemType={getItemType}
       onEndReached={loadNextPage}

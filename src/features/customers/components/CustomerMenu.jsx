@@ -3,8 +3,10 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { ActionSheet } from '../../../components/ActionSheet';
 import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { Sheet } from '../../../components/Sheet';
 import { getCustomerName } from '../../../utils/customerName';
 import { useActiveConnection } from '../../square/hooks/useActiveConnection';
 import { DeleteCustomerSheet } from './DeleteCustomerSheet';
@@ -15,27 +17,33 @@ export function CustomerMenu({ customer }) {
   const connection = useActiveConnection();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
+  const hasTransactions = Boolean(connection?.lastSyncAt && customer.squareCustomerId);
 
-  const hasTransactions = connection?.lastSyncAt && customer.squareCustomerId;
-  const actions = [
-    hasTransactions && {
-      icon: CreditCard,
-      title: 'Square transactions',
-      onPress: () => navigation.navigate('Transactions', { customerId: customer.id }),
-    },
-    {
-      icon: Trash,
-      tone: 'danger',
-      title: 'Delete customer',
-      onPress: () => setOpenSheet('delete'),
-    },
-  ].filter(Boolean);
+  function openTransactions() {
+    closeSheet();
+    navigation.navigate('Transactions', { customerId: customer.id });
+  }
 
+  // ActionSheet's Cancel button would lift the delete row to the position of the button that
+  // confirms, where a double tap deletes the customer.
   return (
     <>
       <IconButton icon={Ellipsis} label="More actions" onPress={() => setOpenSheet('actions')} />
       {openSheet === 'actions' && (
-        <ActionSheet title={getCustomerName(customer)} actions={actions} onClose={closeSheet} />
+        <Sheet title={getCustomerName(customer)} onClose={closeSheet}>
+          <RowGroup>
+            {hasTransactions && (
+              <ListRow icon={CreditCard} title="Square transactions" onPress={openTransactions} />
+            )}
+            <ListRow
+              icon={Trash}
+              tone="danger"
+              title="Delete customer"
+              trailing={null}
+              onPress={() => setOpenSheet('delete')}
+            />
+          </RowGroup>
+        </Sheet>
       )}
       {openSheet === 'delete' && <DeleteCustomerSheet customer={customer} onClose={closeSheet} />}
     </>

@@ -12,7 +12,8 @@ import { getCustomerName } from '../../../utils/customerName';
 import { getDueStatus } from '../../../utils/dueDates';
 import { joinPresent } from '../../../utils/text';
 
-export const CustomerRow = memo(function CustomerRow({ customer }) {
+/** `showsLaterDueDate` also shows a due date that is too far off for a badge. */
+export const CustomerRow = memo(function CustomerRow({ customer, showsLaterDueDate }) {
   const navigation = useNavigation();
   const today = useToday();
   const isCompact = useIsCompactLayout();
@@ -25,10 +26,15 @@ export const CustomerRow = memo(function CustomerRow({ customer }) {
   const lastJobLine = lastJobDate ? `Last job ${formatDate(lastJobDate)}` : 'No jobs yet';
   const needsAttention = dueDate => dueDate !== null && getDueStatus(dueDate, today) !== 'later';
   const dueServices = earlierServices.filter(service => needsAttention(service.dueDate));
+  const laterDueLine =
+    showsLaterDueDate && nextDueDate && !needsAttention(nextDueDate)
+      ? `Due ${formatDate(nextDueDate)}`
+      : null;
   const spokenParts = [
     name,
     contactLine,
     lastJobLine,
+    laterDueLine,
     needsAttention(nextDueDate) && formatDueLabel(nextDueDate),
     ...dueServices.map(service => `${service.name} ${formatDueLabel(service.dueDate)}`),
   ];
@@ -52,6 +58,7 @@ export const CustomerRow = memo(function CustomerRow({ customer }) {
             {lastJobLine}
           </AppText>
           <DueBadge dueDate={nextDueDate} />
+          {laterDueLine && <AppText variant="detailStrong">{laterDueLine}</AppText>}
         </View>
         {dueServices.map((service, index) => (
           <View key={index} style={styles.service}>

@@ -4,8 +4,10 @@ import {
   fillField,
   openCustomer,
   press,
+  renderApp,
   renderAppWithRecords,
 } from '../../../../tests/support/renderApp';
+import { createSyncedServices } from '../../../../tests/support/squareServices';
 
 const dana = buildCustomer({
   phone: '(312) 555-0104',
@@ -41,6 +43,18 @@ test('says so when the phone has no app for a link', async () => {
   await press('Email');
 
   expect(await screen.findByText('Couldn’t open your email app.')).toBeOnTheScreen();
+});
+
+test('the menu opens the transactions of a linked customer', async () => {
+  const customers = [buildCustomer({ squareCustomerId: 'SQ_DANA' })];
+  await renderApp(await createSyncedServices({ customers }));
+  await openCustomer('Dana');
+  await press('More actions');
+
+  await press('Square transactions');
+
+  await screen.findByRole('heading', { name: 'Transactions' });
+  expect(screen.queryByRole('button', { name: 'New service note' })).toBeNull();
 });
 
 async function openDeleteSheet() {

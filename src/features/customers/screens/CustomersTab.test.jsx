@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCustomer, buildNote, buildServiceType } from '../../../../tests/support/records';
-import { renderAppWithRecords } from '../../../../tests/support/renderApp';
+import { press, renderAppWithRecords } from '../../../../tests/support/renderApp';
 
 const dana = buildCustomer();
 
@@ -28,4 +28,15 @@ test('names a repeating service that is due although a later job was logged', as
   });
 
   expect(await screen.findByText('Furnace tune-up · Due in 4 days')).toBeOnTheScreen();
+});
+
+test('shows a later due date when the list is sorted by it', async () => {
+  await renderAppWithRecords({
+    customers: [dana],
+    notes: [buildNote(dana, { nextDueDate: '2027-06-01' })],
+  });
+
+  await press('Next due', 'radio');
+
+  expect(await screen.findByText('Due Jun 1')).toBeOnTheScreen();
 });
