@@ -1,5 +1,5 @@
-import { parseDigits } from 'libphonenumber-js/min';
-import { parseCompletePhone } from './phone';
+import { getNationalNumber, getZeroPrefixedNumber } from './phone';
+import { getDigits } from './phoneText';
 import { joinPresent, normalizeSearchText, splitWords } from './text';
 
 const PHONE_CHARACTERS_PATTERN = /^[\d\s+().\-\u2010-\u2015]+$/;
@@ -12,32 +12,31 @@ export function isPhoneLike(text) {
 
 function getSearchWords(text) {
   return splitWords(normalizeSearchText(text)).map(word =>
-    isPhoneLike(word) ? parseDigits(word) : word,
+    isPhoneLike(word) ? getDigits(word) : word,
   );
 }
 
-function getPhoneSpellings({ phone, phoneKey }, regionCode) {
+function getPhoneSpellings({ phone, phoneKey }) {
   if (!phoneKey) {
     return [];
   }
-  const isInternational = phone.includes('+');
-  const nationalPhone = isInternational && parseCompletePhone(phone, regionCode)?.formatNational();
-  return [parseDigits(phone), phoneKey, nationalPhone && parseDigits(nationalPhone)];
+  const nationalSpelling = phone.includes('+') && getZeroPrefixedNumber(phoneKey);
+  return [getDigits(phone), phoneKey, nationalSpelling];
 }
 
 /** Returns the value of the customer table's searchText column. */
-export function buildCustomerSearchText(customer, regionCode) {
+export function buildCustomerSearchText(customer) {
   const { firstName, lastName, address } = customer;
   const words = getSearchWords(joinPresent([firstName, lastName, address], ' '));
-  return joinPresent([...new Set([...words, ...getPhoneSpellings(customer, regionCode)])], ' ');
+  return joinPresent([...new Set([...words, ...getPhoneSpellings(customer)])], ' ');
 }
 
 /** Returns the terms that must each occur in a customer's searchText to match `query`. */
 export function getCustomerSearchTerms(query, regionCode) {
-  if (isPhoneLike(query) && parseDigits(query).length >= MIN_COMPLETE_PHONE_DIGIT_COUNT) {
-    const phoneNumber = parseCompletePhone(query, regionCode);
-    if (phoneNumber) {
-      return [phoneNumber.nationalNumber];
+  if (isPhoneLike(query) && getDigits(query).length >= MIN_COMPLETE_PHONE_DIGIT_COUNT) {
+    const nationalNumber = getNationalNumber(query, regionCode);
+    if (nationalNumber) {
+      return [nationalNumber];
     }
   }
   const words = getSearchWords(query);

@@ -14,9 +14,13 @@ const LETTER_REPLACEMENTS = {
 };
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 const MARK_OR_APOSTROPHE_PATTERN = /[\p{M}'’‘ʼ`´]/gu;
+const UNMARKED_TEXT_PATTERN = /^[\w \n.,#@/()-]*$/;
 
 /** Folds case and accents, and removes apostrophes: "José O’Brien" becomes "jose obrien". */
 export function normalizeSearchText(text) {
+  if (UNMARKED_TEXT_PATTERN.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .toLowerCase()
     .normalize('NFD')
