@@ -16,18 +16,23 @@ export function getInitials(name) {
 
 function truncateName(name) {
   // The replacement removes half of a surrogate pair left at the cut.
-  return trimToNull(name?.slice(0, MAX_NAME_LENGTH).replace(/[\uD800-\uDBFF]$/, ''));
+  return trimToNull(
+    name
+      ?.trim()
+      .slice(0, MAX_NAME_LENGTH)
+      .replace(/[\uD800-\uDBFF]$/, ''),
+  );
 }
 
 /**
  * Returns `{ firstName, lastName }` for an imported record, each within MAX_NAME_LENGTH. A missing
  * first name falls back to the company, last name, email, then phone. Returns null without any.
+ * A company is the whole name, so the caller keeps `lastName` in the notes.
  */
 export function resolveImportedName({ firstName, lastName, company, email, phone }) {
-  const givenName = trimToNull(firstName) ?? trimToNull(company);
-  if (givenName) {
-    return { firstName: truncateName(givenName), lastName: truncateName(trimToNull(lastName)) };
+  if (trimToNull(firstName)) {
+    return { firstName: truncateName(firstName), lastName: truncateName(lastName) };
   }
-  const fallbackName = trimToNull(lastName) ?? trimToNull(email) ?? trimToNull(phone);
+  const fallbackName = [company, lastName, email, phone].find(trimToNull);
   return fallbackName ? { firstName: truncateName(fallbackName), lastName: null } : null;
 }

@@ -9,6 +9,13 @@ test.each([
   expect(getInitials(name)).toBe(expected);
 });
 
+test('a company is the whole imported name', () => {
+  expect(resolveImportedName({ lastName: 'Smith', company: 'Acme' })).toEqual({
+    firstName: 'Acme',
+    lastName: null,
+  });
+});
+
 test.each([
   [{ firstName: ' Dana ', lastName: 'Lee', company: 'Acme' }, 'Dana'],
   [{ lastName: 'Lee', company: 'Acme' }, 'Acme'],

@@ -12,7 +12,7 @@ import { joinPresent } from '../../../utils/text';
 // More than two lines hold. Text layout measures the clipped part too.
 const MAX_DETAIL_LENGTH = 300;
 
-function DetailText({ text }) {
+function ClippedDetail({ text }) {
   return text ? (
     <AppText variant="detail" color="textMuted" numberOfLines={2}>
       {text.slice(0, MAX_DETAIL_LENGTH).replace(/\s*\n\s*/g, ' · ')}
@@ -42,10 +42,10 @@ export const CustomerPreviewRow = memo(function CustomerPreviewRow({ row, isSele
       <Checkbox isChecked={isSelected} />
       <View style={styles.text}>
         <AppText variant="name">{name}</AppText>
-        <DetailText text={phone} />
-        <DetailText text={email} />
-        <DetailText text={address} />
-        <DetailText text={notes} />
+        <ClippedDetail text={phone} />
+        <ClippedDetail text={email} />
+        <ClippedDetail text={address} />
+        <ClippedDetail text={notes} />
         {mergedRowCount > 1 && <Badge label={`Listed ${mergedRowCount} times, added once`} />}
       </View>
     </Card>
@@ -57,7 +57,7 @@ export function SkippedPreviewRow({ row }) {
     <Card style={styles.card}>
       <View style={styles.text}>
         {row.rowNumber ? <AppText variant="name">Row {row.rowNumber}</AppText> : null}
-        <DetailText text={row.text} />
+        <ClippedDetail text={row.text} />
         <Badge tone="warning" label={row.reason} />
       </View>
     </Card>

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { getCustomerName } from '../../../utils/customerName';
 import { getCustomerSearchTerms } from '../../../utils/customerSearch';
+import { getDigits } from '../../../utils/phoneText';
 import { joinPresent, normalizeSearchText } from '../../../utils/text';
-import { getDigits } from '../utils/contactValues';
 
 function buildSearchText({ customer, text }) {
   if (!customer) {

@@ -66,7 +66,7 @@ function compareNamesakes(imported, stored, regionCode) {
   if (imported.length + stored.length === 1) {
     return [createPreviewRow(imported[0], false)];
   }
-  const getMatchKeys = createMatchKeyReader([...stored, ...imported], regionCode);
+  const getMatchKeys = createMatchKeyReader(regionCode);
   const storedKeys = new Set(stored.flatMap(getMatchKeys));
   const isStored = customer =>
     storedKeys.size > 0 && getMatchKeys(customer).some(key => storedKeys.has(key));

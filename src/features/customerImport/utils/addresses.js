@@ -3,10 +3,18 @@ import { decodeCellValues } from './cells';
 import { HEADER_QUALIFIERS } from './headerSynonyms';
 import { ADDRESS_FIELDS } from './parseHeader';
 
+// The states whose ZIP codes start with a zero, which a spreadsheet removes.
+const SHORTENED_ZIP_CODE_PATTERN = /^(CT|MA|ME|NH|NJ|RI|VT) (\d{4})$/i;
+
 /** Returns '' for a country alone, which some exports write into every row. */
-export function formatAddress({ address, addressUnit, city, state, postalCode, country }) {
-  const region = joinPresent([state, postalCode], ' ');
-  const localAddress = joinPresent([address, addressUnit, city, region], ', ');
+export function formatAddress(parts) {
+  const { houseNumber, address, addressUnit, city, state, postalCode, country } = parts;
+  const street = joinPresent([houseNumber, address], ' ');
+  const region = joinPresent([state, postalCode], ' ').replace(
+    SHORTENED_ZIP_CODE_PATTERN,
+    '$1 0$2',
+  );
+  const localAddress = joinPresent([street, addressUnit, city, region], ', ');
   return localAddress && joinPresent([localAddress, country], ', ');
 }
 
@@ -18,7 +26,8 @@ export function groupAddressColumns(columns) {
   const groups = new Map();
   for (const column of addressColumns) {
     // A plain "City" belongs to the "Service address" before it.
-    const streetColumn = streetColumns.findLast(({ index }) => index < column.index);
+    const streetColumn =
+      streetColumns.findLast(({ index }) => index < column.index) ?? streetColumns[0];
     const { qualifier } = column.qualifier || hasPlainStreet ? column : (streetColumn ?? column);
     const order = HEADER_QUALIFIERS.indexOf(qualifier) * 1000 + column.groupNumber;
     groups.set(order, [...(groups.get(order) ?? []), column]);

@@ -32,11 +32,11 @@ const parseExportedRows = customers =>
   Papa.parse(buildCustomerCsv(customers), { delimiter: ',', header: true, skipEmptyLines: true })
     .data;
 
-test('parseCustomerCsv returns the exported customers unchanged', () => {
-  fc.assert(
-    fc.property(fieldsList, expected => {
+test('parseCustomerCsv returns the exported customers unchanged', async () => {
+  await fc.assert(
+    fc.asyncProperty(fieldsList, async expected => {
       const bytes = encodeLines(buildCustomerCsv(expected.map(buildCustomer)));
-      expect(parseCustomerCsv(bytes).customers).toMatchObject(expected);
+      expect((await parseCustomerCsv(bytes)).customers).toMatchObject(expected);
     }),
     { seed: 6, numRuns: 500 },
   );

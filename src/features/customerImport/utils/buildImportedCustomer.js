@@ -6,8 +6,8 @@ import {
   MAX_NAME_LENGTH,
   MAX_PHONE_LENGTH,
 } from '../../../utils/limits';
+import { getDigits } from '../../../utils/phoneText';
 import { joinPresent, normalizeSearchText } from '../../../utils/text';
-import { getDigits } from './contactValues';
 import { splitFullName } from './splitFullName';
 
 // The national and international spellings of a number share their last digits.
@@ -74,14 +74,16 @@ function listNameLines({ fullNames, companies }, personName, name) {
   const aliases = isNameTooLong(personName)
     ? [getCustomerName(personName), ...fullNames]
     : fullNames.filter(fullName => !companies.includes(fullName));
+  // A company takes the place of a missing first name, and of the last name with it.
+  const lastNames =
+    personName.lastName && !personName.firstName && !isNameTooLong(personName)
+      ? [personName.lastName]
+      : [];
   return [
+    ...listOtherNames(lastNames, name).map(lastName => `Last name: ${lastName}`),
     ...listOtherNames(aliases, name).map(alias => `Also listed as: ${alias}`),
     ...listOtherNames(companies, name).map(company => `Company: ${company}`),
   ];
-}
-
-function formatOtherPhone({ number, label }) {
-  return `${/fax/i.test(label) ? 'Fax' : 'Other phone'}: ${number}`;
 }
 
 /**
@@ -116,7 +118,7 @@ export function buildImportedCustomer(details) {
   const noteLines = [
     ...new Set(details.notes),
     ...listNameLines(details, personName, getCustomerName(name)),
-    ...otherPhones.map(formatOtherPhone),
+    ...otherPhones.map(({ noteLabel, number }) => `${noteLabel}: ${number}`),
     ...otherEmails.map(text => `Other email: ${text}`),
     ...otherAddresses.map(text => `Other address: ${text.replace(/\n/g, ', ')}`),
   ];

@@ -1,16 +1,18 @@
 import { isPhoneLike } from '../../../utils/customerSearch';
 import { isEmailAddress } from '../../../utils/email';
+import { restoreLeadingZero } from '../../../utils/phone';
+import { getDigits, MAX_PHONE_DIGIT_COUNT, MIN_PHONE_DIGIT_COUNT } from '../../../utils/phoneText';
 
-const MIN_PHONE_DIGIT_COUNT = 7;
-const MAX_PHONE_DIGIT_COUNT = 15;
 const PHONE_LABEL_PATTERN = /\b(phone|tel|mobile|cell|home|work|office|main|other|fax|pager)\s*:/i;
-const PHONE_SEPARATOR_PATTERN = /[;,/|\n]|\sor\s/;
+const PHONE_SEPARATOR_PATTERN = /[;,/|\n]|\s(?:or|and|&)\s/;
 const PLACEHOLDER_PATTERN = /^(n\/?a|none|null|unknown|-+|\?+)$/i;
-// A spreadsheet that took a phone for a number has rounded its last digits away.
-const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
+const SCIENTIFIC_NOTATION_PATTERN = /^(\d(?:[.,]\d+)?)e\+?(\d+)$/i;
+const FORMATTED_INTEGER_PATTERN = /^(\d{1,3}(?:,\d{3}){2,}|\d{7,})(?:\.0+)?$/;
+const FAX_SUFFIX_PATTERN = /^([^a-z]+?)[\s(]*fax\)?$/i;
 
-export function getDigits(text) {
-  return text.replace(/\D/g, '');
+/** Returns true when `text` has four digits, as "1-800-FLOWERS" does and "call after 5" does not. */
+export function hasNumber(text) {
+  return /^(?:\D*\d){4}/.test(text);
 }
 
 /** Returns true when all of `text` is a phone number of at least `minDigitCount` digits. */
@@ -19,11 +21,34 @@ export function isPhoneNumber(text, minDigitCount = MIN_PHONE_DIGIT_COUNT) {
   return isPhoneLike(text) && digitCount >= minDigitCount && digitCount <= MAX_PHONE_DIGIT_COUNT;
 }
 
-/** Returns `{ number, label, isCallable }`. */
+/** Returns `{ number, isCallable, noteLabel }`. `label` is the source's, such as "Work fax". */
 export function createPhone(number, label) {
-  const isCallable =
-    /\d/.test(number) && !/fax|pager/i.test(label) && !SCIENTIFIC_NOTATION_PATTERN.test(number);
-  return { number, label, isCallable };
+  if (SCIENTIFIC_NOTATION_PATTERN.test(number)) {
+    return { number, isCallable: false, noteLabel: 'Phone cut short by the spreadsheet' };
+  }
+  if (/fax/i.test(label) || FAX_SUFFIX_PATTERN.test(number)) {
+    return {
+      number: number.replace(FAX_SUFFIX_PATTERN, '$1'),
+      isCallable: false,
+      noteLabel: 'Fax',
+    };
+  }
+  return {
+    number,
+    isCallable: hasNumber(number) && !/pager/i.test(label),
+    noteLabel: 'Other phone',
+  };
+}
+
+/** Returns the digits of a phone that a spreadsheet formatted as a number, unless it rounded them. */
+function removeNumberFormat(text) {
+  const scientific = SCIENTIFIC_NOTATION_PATTERN.exec(text);
+  if (scientific) {
+    const digits = getDigits(scientific[1]);
+    return digits.length === Number(scientific[2]) + 1 ? digits : text;
+  }
+  const integer = FORMATTED_INTEGER_PATTERN.exec(text);
+  return integer ? getDigits(integer[1]) : text;
 }
 
 function splitNumbers(text) {
@@ -31,17 +56,17 @@ function splitNumbers(text) {
   // The same characters occur inside one number: "030/1234567", "555-0101, ext 4".
   const isList = parts.every(part => getDigits(part).length >= MIN_PHONE_DIGIT_COUNT);
   return (isList ? parts : [text])
-    .map(part => part.trim().replace(/^'|(?<=^\d{7,})\.0$/g, ''))
+    .map(part => removeNumberFormat(part.trim().replace(/^'/, '')))
     .filter(number => !PLACEHOLDER_PATTERN.test(number));
 }
 
 /** Returns createPhone's result for each number in text such as "Phone: … Mobile: …". */
-export function splitPhones(text, defaultLabel) {
+export function splitPhones(text, defaultLabel, regionCode) {
   const labelsAndNumbers = [defaultLabel, ...text.split(PHONE_LABEL_PATTERN)];
   const phones = [];
   for (let index = 0; index < labelsAndNumbers.length; index += 2) {
     for (const number of splitNumbers(labelsAndNumbers[index + 1])) {
-      phones.push(createPhone(number, labelsAndNumbers[index]));
+      phones.push(createPhone(restoreLeadingZero(number, regionCode), labelsAndNumbers[index]));
     }
   }
   return phones;

@@ -9,7 +9,10 @@ const cleanValues = texts => texts.map(cleanValue).filter(Boolean);
 const isMobile = phone => /mobile|iphone|cell/i.test(phone.label);
 
 function readContactDetails(contact) {
-  const phones = contact.phones
+  const phones = [
+    ...contact.phones.filter(isMobile),
+    ...contact.phones.filter(phone => !isMobile(phone)),
+  ]
     .map(({ number, label }) => createPhone(cleanValue(number), label ?? ''))
     .filter(phone => phone.number);
   const addresses = contact.addresses.map(({ street, city, region, postcode, country }) =>
@@ -21,7 +24,7 @@ function readContactDetails(contact) {
     lastName: cleanValue(contact.familyName),
     nameSuffix: cleanValue(contact.suffix),
     companies: cleanValues([contact.company]),
-    phones: [...phones.filter(isMobile), ...phones.filter(phone => !isMobile(phone))],
+    phones,
     emails: cleanValues(contact.emails.map(email => email.address)),
     addresses: cleanValues(addresses),
     notes: cleanValues([contact.note]),

@@ -1,14 +1,11 @@
 import { getEmailMatchKey } from '../../../utils/email';
-import { MAX_PHONE_LENGTH } from '../../../utils/limits';
-import { getDialableNumber, getPhoneMatchKey } from '../../../utils/phone';
-
-// Every spelling of one number ends in the same digits.
-const PHONE_SUFFIX_LENGTH = 5;
+import { getPhoneMatchKey } from '../../../utils/phone';
+import { hasNumber } from './contactValues';
 
 function listPhones({ phone, details }) {
   const callablePhones = details?.phones.filter(({ isCallable }) => isCallable) ?? [];
   return [phone, ...callablePhones.map(({ number }) => number)].filter(
-    text => text?.length <= MAX_PHONE_LENGTH && /\d/.test(text),
+    text => text && hasNumber(text),
   );
 }
 
@@ -16,33 +13,24 @@ function listEmails({ email, details }) {
   return [email, ...(details?.emails ?? [])].filter(text => text?.includes('@'));
 }
 
-/** Parsing a phone is slow, so a spelling whose suffix no other one has is its own key. */
-function getKeysBySpelling(customers, regionCode) {
-  const spellingsBySuffix = new Map();
-  for (const spelling of new Set(customers.flatMap(listPhones))) {
-    const suffix = getDialableNumber(spelling).slice(-PHONE_SUFFIX_LENGTH);
-    spellingsBySuffix.set(suffix, [...(spellingsBySuffix.get(suffix) ?? []), spelling]);
-  }
-  return new Map(
-    [...spellingsBySuffix.values()].flatMap(spellings =>
-      spellings.map(spelling => [
-        spelling,
-        spellings.length > 1 ? getPhoneMatchKey(spelling, regionCode) : spelling,
-      ]),
-    ),
-  );
-}
-
 /**
- * Returns `getMatchKeys(customer)` for the stored and imported customers in `namesakes`. Two of them
- * are the same person when they share a key: a phone, an email, or all their other fields.
+ * Returns `getMatchKeys(customer)` for stored and imported customers. Two with the same name are the
+ * same person when they share a key: a phone, an email, or all their other fields.
  */
-export function createMatchKeyReader(namesakes, regionCode) {
-  const phoneKeys = getKeysBySpelling(namesakes, regionCode);
+export function createMatchKeyReader(regionCode) {
+  const keysByPhone = new Map();
+
+  function getCachedPhoneKey(phone) {
+    if (!keysByPhone.has(phone)) {
+      keysByPhone.set(phone, getPhoneMatchKey(phone, regionCode));
+    }
+    return keysByPhone.get(phone);
+  }
+
   return function getMatchKeys(customer) {
     const { phone, email, address, notes } = customer;
     return [
-      ...listPhones(customer).map(spelling => phoneKeys.get(spelling)),
+      ...listPhones(customer).map(getCachedPhoneKey),
       ...listEmails(customer).map(getEmailMatchKey),
       JSON.stringify([phone || '', email || '', address || '', notes || '']),
     ];

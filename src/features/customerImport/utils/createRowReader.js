@@ -1,17 +1,14 @@
+import { isEmailAddress } from '../../../utils/email';
 import { joinPresent } from '../../../utils/text';
 import { groupAddressColumns, readAddresses } from './addresses';
 import { decodeCell, decodeCellValues, LITERAL_MARKER } from './cells';
 import { createContactDetails } from './contactDetails';
-import { createPhone, splitEmails, splitPhones } from './contactValues';
+import { createPhone, isPhoneNumber, splitEmails, splitPhones } from './contactValues';
 import { HEADER_QUALIFIERS } from './headerSynonyms';
 import { parseHeader } from './parseHeader';
 import { parseServiceDate } from './serviceDates';
 
 const toSingleLine = text => text.replace(/\s*\n\s*/g, ' ');
-
-function readNamePart(details, text, { field }) {
-  details[field] = joinPresent([details[field], toSingleLine(text)], ' ');
-}
 
 function readLabeledNote(details, text, { header }) {
   if (text.toLowerCase() !== 'false') {
@@ -19,14 +16,35 @@ function readLabeledNote(details, text, { header }) {
   }
 }
 
-function readPhones(details, _text, { index, labelIndex }, cells) {
+function readNamePart(details, text, column) {
+  // "First name 2" is a second person's.
+  if (column.lineNumber > 1 && details[column.field]) {
+    readLabeledNote(details, text, column);
+  } else {
+    details[column.field] = joinPresent([details[column.field], toSingleLine(text)], ' ');
+  }
+}
+
+function readPhones(details, text, { index, labelIndex }, { cells, regionCode }) {
   const cell = cells[index];
   if (cell[0] === LITERAL_MARKER) {
     details.phones.push({ ...createPhone(cell.slice(1), ''), isCallable: true });
-    return;
+  } else if (isEmailAddress(text)) {
+    details.emails.push(text);
+  } else {
+    const label = decodeCell(cells[labelIndex] ?? '');
+    for (const value of decodeCellValues(cell)) {
+      details.phones.push(...splitPhones(value, label, regionCode));
+    }
   }
-  const label = decodeCell(cells[labelIndex] ?? '');
-  details.phones.push(...decodeCellValues(cell).flatMap(value => splitPhones(value, label)));
+}
+
+function readEmails(details, text, column, row) {
+  if (isPhoneNumber(text)) {
+    readPhones(details, text, column, row);
+  } else {
+    details.emails.push(...decodeCellValues(row.cells[column.index]).flatMap(splitEmails));
+  }
 }
 
 function readServiceDate(details, text, column) {
@@ -47,8 +65,7 @@ const READERS_BY_FIELD = {
   fullName: (details, text) => details.fullNames.push(toSingleLine(text)),
   company: (details, text) => details.companies.push(toSingleLine(text)),
   phone: readPhones,
-  email: (details, _text, { index }, cells) =>
-    details.emails.push(...decodeCellValues(cells[index]).flatMap(splitEmails)),
+  email: readEmails,
   notes: (details, text) => details.notes.push(text),
   labeledNote: readLabeledNote,
   lastService: readServiceDate,
@@ -84,7 +101,7 @@ function compareColumns(left, right) {
 }
 
 /** Returns `readRow(cells)`, which returns a row's contact details under `columnMapping`. */
-export function createRowReader(columnMapping) {
+export function createRowReader(columnMapping, regionCode) {
   const columns = parseColumns(columnMapping);
   const addressGroups = groupAddressColumns(columns);
   const valueColumns = columns.filter(({ field }) => READERS_BY_FIELD[field]).sort(compareColumns);
@@ -94,7 +111,7 @@ export function createRowReader(columnMapping) {
     for (const column of valueColumns) {
       const text = cells[column.index] && decodeCell(cells[column.index]);
       if (text) {
-        READERS_BY_FIELD[column.field](details, text, column, cells);
+        READERS_BY_FIELD[column.field](details, text, column, { cells, regionCode });
       }
     }
     return details;

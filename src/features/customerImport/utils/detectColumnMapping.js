@@ -3,11 +3,14 @@ import { decodeCell } from './cells';
 import { isPhoneNumber } from './contactValues';
 import { createFileError, MAX_COLUMN_COUNT } from './importErrors';
 import { parseHeader } from './parseHeader';
+import { parseServiceDate } from './serviceDates';
 
 const SAMPLE_COUNT = 20;
 const MIN_UNLABELED_PHONE_DIGIT_COUNT = 10;
 const PHONE_HEADER_PATTERN = /phone|\b(tel|mob|cell)/i;
 const IDENTIFIER_HEADER_PATTERN = /id\b|ref|account|acct|invoice|serial|date|created/i;
+const LAST_SERVICE_HEADER_PATTERN =
+  /^last\b.*\b(servic|visit|job|clean|inspect|check|tune|cut|done)/i;
 // This header stands above names in some sheets and above phones or emails in others.
 const AMBIGUOUS_HEADER_PATTERN = /^contact$/i;
 const NAME_FIELDS = ['firstName', 'lastName', 'fullName', 'company'];
@@ -28,8 +31,12 @@ function collectSamples(rows) {
   return samplesByIndex;
 }
 
+function hasMajority(samples, predicate) {
+  return samples.filter(predicate).length > samples.length / 2;
+}
+
 function inferFieldFromValues(header, samples) {
-  const isMajority = predicate => samples.filter(predicate).length > samples.length / 2;
+  const isMajority = predicate => hasMajority(samples, predicate);
   if (isMajority(isEmailAddress)) {
     return 'email';
   }
@@ -41,7 +48,9 @@ function inferFieldFromValues(header, samples) {
     return 'phone';
   }
   if (header) {
-    return null;
+    return LAST_SERVICE_HEADER_PATTERN.test(header) && isMajority(parseServiceDate)
+      ? 'lastService'
+      : null;
   }
   // A column without a header is kept, because it may be the overflow of an unquoted comma.
   return isMajority(text => /^\d+\w? \p{L}+ \p{L}/u.test(text)) ? 'address' : 'notes';
@@ -54,12 +63,33 @@ function detectField(header, samples) {
     : (inferFieldFromValues(header, samples) ?? field);
 }
 
+/** Assigns the name to the first unassigned text column, or to two columns of single words. */
+function assignNameFields(columns, samplesByIndex) {
+  const [column, nextColumn] = columns.filter(
+    ({ header, field, example }) =>
+      (field === null || (!header && field === 'notes')) && /^\p{L}/u.test(example),
+  );
+  const hasSingleWords = ({ header, index }) =>
+    !header && hasMajority(samplesByIndex[index], text => /^[\p{L}'’-]+$/u.test(text));
+  if (
+    nextColumn &&
+    nextColumn.index === column.index + 1 &&
+    [column, nextColumn].every(hasSingleWords)
+  ) {
+    column.field = 'firstName';
+    nextColumn.field = 'lastName';
+  } else if (column) {
+    column.field = 'fullName';
+  }
+}
+
 /**
  * Returns `{ index, header, field, example }` for each column that holds data. `field` is a key of
  * HEADER_SYNONYMS, or null for a column that is not imported.
  */
 export function detectColumnMapping({ headers, rows }) {
-  const columns = collectSamples(rows).flatMap((samples, index) => {
+  const samplesByIndex = collectSamples(rows);
+  const columns = samplesByIndex.flatMap((samples, index) => {
     const header = headers[index] ?? '';
     return { index, header, field: detectField(header, samples), example: samples[0] };
   });
@@ -69,13 +99,8 @@ export function detectColumnMapping({ headers, rows }) {
       `columnCount ${columns.length} exceeds MAX_COLUMN_COUNT ${MAX_COLUMN_COUNT}`,
     );
   }
-  const hasNameHeader = headers.some(header => NAME_FIELDS.includes(parseHeader(header).field));
-  const firstTextColumn = columns.find(
-    ({ header, field, example }) =>
-      (field === null || (!header && field === 'notes')) && /^\p{L}/u.test(example),
-  );
-  if (!hasNameHeader && firstTextColumn) {
-    firstTextColumn.field = 'fullName';
+  if (!headers.some(header => NAME_FIELDS.includes(parseHeader(header).field))) {
+    assignNameFields(columns, samplesByIndex);
   }
   return columns;
 }

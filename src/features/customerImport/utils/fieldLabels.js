@@ -10,6 +10,7 @@ export const FIELD_LABELS = {
   notes: 'Notes',
   labeledNote: 'Notes, with the column’s name',
   lastService: 'Last service date',
+  houseNumber: 'House number',
   addressUnit: 'Apartment or unit',
   city: 'City',
   state: 'State or region',

@@ -1,3 +1,4 @@
+import { createSubtask, mapWithProgress } from '../../../utils/tasks';
 import { joinPresent } from '../../../utils/text';
 import { buildImportedCustomer } from './buildImportedCustomer';
 import { decodeCell } from './cells';
@@ -7,15 +8,17 @@ import { decodeCsvText } from './decodeCsvText';
 import { detectColumnMapping } from './detectColumnMapping';
 import { readCsvTable } from './readCsvTable';
 
-// A report's total or its print time.
-const FOOTER_PATTERN = /^(sub|grand )?totals?:?[\s\d]*$|\b\d{4}\b.*\d:\d\d/i;
+const HEADING_REASON = 'A heading or footer, not a customer';
+// A list's title, its total or its print time.
+const HEADING_PATTERN =
+  /\b(customers|clients|contacts|(customer|client|contact) list)\b|^(printed|exported)\b|^(sub|grand )?totals?:?[\s\d]*$|\b\d{4}\b.*\d:\d\d/i;
 // Ends a table that was copied from a chat.
 const CODE_FENCE = '```';
 
-function isFooter({ firstName, fullNames, phones, emails }) {
+function isHeadingOrFooter({ firstName, fullNames, phones, emails }) {
   const hasPerson = firstName || phones.length > 0 || emails.length > 0;
   const [fullName = ''] = fullNames;
-  return (!hasPerson && FOOTER_PATTERN.test(fullName)) || (firstName || fullName) === CODE_FENCE;
+  return (!hasPerson && HEADING_PATTERN.test(fullName)) || (firstName || fullName) === CODE_FENCE;
 }
 
 function isRepeatedHeader(cells, columns) {
@@ -23,10 +26,10 @@ function isRepeatedHeader(cells, columns) {
 }
 
 /** Returns `{ row, detailsList }` per customer. Rows with one source id and name are one customer. */
-function groupRows(rows, readRow) {
+function groupRows(rows, detailsByIndex) {
   const groups = new Map();
-  for (const row of rows) {
-    const details = readRow(row.cells);
+  rows.forEach((row, index) => {
+    const details = detailsByIndex[index];
     const { sourceId, firstName, lastName, fullNames } = details;
     const key = sourceId ? `${sourceId}\n${firstName + lastName || fullNames[0]}` : row;
     if (groups.has(key)) {
@@ -34,39 +37,53 @@ function groupRows(rows, readRow) {
     } else {
       groups.set(key, { row, detailsList: [details] });
     }
-  }
+  });
   return [...groups.values()];
 }
 
+function createSkippedRow({ rowNumber, cells }, reason) {
+  return { rowNumber, text: joinPresent(cells.map(decodeCell), ', '), reason };
+}
+
+/** Returns a customer, or a skipped row. */
+function convertGroup({ row, detailsList }, columnMapping) {
+  const details = detailsList.length > 1 ? mergeContactDetails(detailsList) : detailsList[0];
+  const customer = buildImportedCustomer(details);
+  if (!customer) {
+    return createSkippedRow(row, 'No name, company, email or phone');
+  }
+  if (isHeadingOrFooter(details) || isRepeatedHeader(row.cells, columnMapping)) {
+    return createSkippedRow(row, HEADING_REASON);
+  }
+  return { ...customer, rowNumber: row.rowNumber };
+}
+
 /**
- * Reads the customers in the `bytes` of a CSV file. Throws an AppError for a file it cannot read.
- *
- * @param {Uint8Array} bytes
- * @param {object[]} [correctedMapping] An earlier result's columnMapping with changed fields.
- * @returns {{ customers: object[], skippedRows: object[], columnMapping: object[] }} A customer is
- *   buildImportedCustomer's result with its `rowNumber`. A skipped row is `{ rowNumber, text,
- *   reason }`.
+ * Resolves with `{ customers, skippedRows, columnMapping }` for the `bytes` of a CSV file, and
+ * rejects with an AppError for a file it cannot read. A customer is buildImportedCustomer's result
+ * with its `rowNumber`, and a skipped row is `{ rowNumber, text, reason }`. `correctedMapping` is an
+ * earlier result's columnMapping with changed fields.
  */
-export function parseCustomerCsv(bytes, correctedMapping) {
+export async function parseCustomerCsv(bytes, { correctedMapping, regionCode, task } = {}) {
   const table = readCsvTable(decodeCsvText(bytes));
   const columnMapping = correctedMapping ?? detectColumnMapping(table);
-  const customers = [];
-  const skippedRows = [];
-
-  function skipRow({ rowNumber, cells }, reason) {
-    skippedRows.push({ rowNumber, text: joinPresent(cells.map(decodeCell), ', '), reason });
-  }
-
-  for (const { row, detailsList } of groupRows(table.rows, createRowReader(columnMapping))) {
-    const details = detailsList.length > 1 ? mergeContactDetails(detailsList) : detailsList[0];
-    const customer = buildImportedCustomer(details);
-    if (!customer) {
-      skipRow(row, 'No name, company, email or phone');
-    } else if (isFooter(details) || isRepeatedHeader(row.cells, columnMapping)) {
-      skipRow(row, 'A heading or footer, not a customer');
-    } else {
-      customers.push({ ...customer, rowNumber: row.rowNumber });
-    }
-  }
-  return { customers, skippedRows, columnMapping };
+  const readRow = createRowReader(columnMapping, regionCode);
+  const detailsByIndex = await mapWithProgress(
+    table.rows,
+    row => readRow(row.cells),
+    createSubtask(task, 0, 0.6),
+  );
+  const results = await mapWithProgress(
+    groupRows(table.rows, detailsByIndex),
+    group => convertGroup(group, columnMapping),
+    createSubtask(task, 0.6, 1),
+  );
+  return {
+    customers: results.filter(result => !result.reason),
+    skippedRows: [
+      ...table.guessedHeadingRows.map(row => createSkippedRow(row, HEADING_REASON)),
+      ...results.filter(result => result.reason),
+    ],
+    columnMapping,
+  };
 }

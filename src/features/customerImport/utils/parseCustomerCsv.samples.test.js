@@ -5,8 +5,8 @@ import { inferDateOrder } from './serviceDates';
 
 const parseFixture = fileName => parseCustomerCsv(readImportFixture(fileName));
 
-test('Google: keeps the first of several phones and names a company', () => {
-  expect(parseFixture('google-new-multi-value.csv').customers).toMatchObject([
+test('Google: keeps the first of several phones and names a company', async () => {
+  expect((await parseFixture('google-new-multi-value.csv')).customers).toMatchObject([
     {
       firstName: 'Álvaro',
       lastName: 'Ruiz',
@@ -18,8 +18,8 @@ test('Google: keeps the first of several phones and names a company', () => {
   ]);
 });
 
-test('Jobber: merges the rows of one client', () => {
-  expect(parseFixture('jobber-landlord.csv').customers).toMatchObject([
+test('Jobber: merges the rows of one client', async () => {
+  expect((await parseFixture('jobber-landlord.csv')).customers).toMatchObject([
     {
       firstName: 'Ruth',
       phone: '+13125550110',
@@ -33,16 +33,16 @@ test('Jobber: merges the rows of one client', () => {
   ]);
 });
 
-test('Outlook.com: keeps a two-line note whole and the fax out of phone', () => {
-  expect(parseFixture('outlook-web-bom.csv').customers).toMatchObject([
+test('Outlook.com: keeps a two-line note whole and the fax out of phone', async () => {
+  expect((await parseFixture('outlook-web-bom.csv')).customers).toMatchObject([
     { firstName: 'José', lastName: 'Muñoz', notes: 'Gate on left.\nFilter 16x25x1"' },
     { lastName: 'O’Brien', phone: '312-555-0102', notes: 'Business Fax: 312-555-0199' },
     { firstName: 'Corner Café', phone: '312-555-0103 x12', address: '2 Main St, Oak Park' },
   ]);
 });
 
-test('Outlook desktop: rejects Windows-1252 and names the way forward', () => {
-  expect(() => parseFixture('outlook-desktop-cp1252.csv')).toThrow(
+test('Outlook desktop: rejects Windows-1252 and names the way forward', async () => {
+  await expect(parseFixture('outlook-desktop-cp1252.csv')).rejects.toEqual(
     expect.objectContaining({
       code: 'NOT_UTF8',
       userMessage: expect.stringContaining('CSV UTF-8'),
@@ -50,8 +50,8 @@ test('Outlook desktop: rejects Windows-1252 and names the way forward', () => {
   );
 });
 
-test('QuickBooks: reads neither the titles nor the footer as customers', () => {
-  const { customers } = parseFixture('quickbooks-contact-list.csv');
+test('QuickBooks: reads neither the titles nor the footer as customers', async () => {
+  const { customers } = await parseFixture('quickbooks-contact-list.csv');
 
   expect(customers.map(getCustomerName)).toEqual([
     'Sam Carter',
@@ -61,30 +61,30 @@ test('QuickBooks: reads neither the titles nor the footer as customers', () => {
   ]);
 });
 
-test('QuickBooks: separates labeled phones', () => {
-  expect(parseFixture('quickbooks-contact-list.csv').customers[0]).toMatchObject({
+test('QuickBooks: separates labeled phones', async () => {
+  expect((await parseFixture('quickbooks-contact-list.csv')).customers[0]).toMatchObject({
     phone: '(312) 555-0106',
     notes: 'Other phone: (312) 555-0107',
   });
 });
 
-test('semicolon spreadsheet: reads one name column', () => {
-  expect(parseFixture('spreadsheet-semicolon.csv').customers).toMatchObject([
+test('semicolon spreadsheet: reads one name column', async () => {
+  expect((await parseFixture('spreadsheet-semicolon.csv')).customers).toMatchObject([
     { firstName: 'Zoë', lastName: 'Łukasz', phone: '07700 900123', address: '3 High St, Leeds' },
     { firstName: 'Mrs Patel', lastName: null, phone: '7700900124' },
   ]);
 });
 
-test('semicolon spreadsheet: reports 03/04/2026 as ambiguous', () => {
-  const [customer] = parseFixture('spreadsheet-semicolon.csv').customers;
+test('semicolon spreadsheet: reports 03/04/2026 as ambiguous', async () => {
+  const [customer] = (await parseFixture('spreadsheet-semicolon.csv')).customers;
 
   expect(inferDateOrder(customer.details.serviceDates)).toEqual({
     ambiguousDate: { text: '03/04/2026', dayFirst: '2026-04-03', monthFirst: '2026-03-04' },
   });
 });
 
-test('Square: keeps the id and the leading zero, and skips the nameless row', () => {
-  expect(parseFixture('square-directory.csv')).toMatchObject({
+test('Square: keeps the id and the leading zero, and skips the nameless row', async () => {
+  expect(await parseFixture('square-directory.csv')).toMatchObject({
     customers: [
       { phone: '+13125550104', address: '9 Birch Ln, Newark, NJ 07102', squareCustomerId: 'SQ1' },
       { firstName: 'Maple HOA', squareCustomerId: 'SQ2' },

@@ -3,6 +3,7 @@ import { HEADER_QUALIFIERS, HEADER_SYNONYMS } from './headerSynonyms';
 
 export const ADDRESS_FIELDS = [
   'formattedAddress',
+  'houseNumber',
   'address',
   'addressUnit',
   'city',

@@ -1,8 +1,11 @@
 import { addCalendarDays, isIsoDate } from '../../../utils/dates';
 
-const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const MONTH_NAME_PATTERN = new RegExp(`(?:^|[^a-z])(${MONTH_PREFIXES.join('|')})`, 'i');
-const TIME_PATTERN = /[T\s,]+(?:at )?\d{1,2}:\d\d.*$/i;
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[\s.,]+/i;
+const TIME_PATTERN = /[T\s,]+(?:at )?\d\d?(?::\d\d.*| ?[ap]m)$/i;
 const YEAR_FIRST_PATTERN = /^(\d{4})(?:[-/.](\d\d?)[-/.](\d\d?)|(\d\d)(\d\d))$/;
 const YEAR_LAST_PATTERN = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+(\d{4}|\d\d)$/;
 const DAY_AND_YEAR_PATTERN = /^\D*(\d\d?)\D+(\d{4}|\d\d)$/;
@@ -18,6 +21,12 @@ function buildIsoDate(year, month, day) {
   return Number(fullYear) >= MIN_YEAR && isIsoDate(isoDate) ? isoDate : null;
 }
 
+/** Returns the index of the month that a word of `text` names or abbreviates, or -1. */
+function findMonthIndex(text) {
+  const words = text.toLowerCase().match(/[a-z]{3,}/g) ?? [];
+  return MONTH_NAMES.findIndex(name => words.some(word => name.startsWith(word)));
+}
+
 function parseUnambiguousDate(text) {
   const yearFirst = YEAR_FIRST_PATTERN.exec(text);
   if (yearFirst) {
@@ -27,11 +36,10 @@ function parseUnambiguousDate(text) {
   if (serial) {
     return addCalendarDays(SERIAL_EPOCH, Number(serial[1]));
   }
-  const monthName = MONTH_NAME_PATTERN.exec(text);
+  const monthIndex = findMonthIndex(text);
   const dayAndYear = DAY_AND_YEAR_PATTERN.exec(text);
-  if (monthName && dayAndYear) {
-    const month = MONTH_PREFIXES.indexOf(monthName[1].toLowerCase()) + 1;
-    return buildIsoDate(dayAndYear[2], String(month), dayAndYear[1]);
+  if (monthIndex >= 0 && dayAndYear) {
+    return buildIsoDate(dayAndYear[2], String(monthIndex + 1), dayAndYear[1]);
   }
   return null;
 }
@@ -41,7 +49,7 @@ function parseUnambiguousDate(text) {
  * order gives no date. Returns null when neither does.
  */
 export function parseServiceDate(text) {
-  const dateText = text.replace(TIME_PATTERN, '');
+  const dateText = text.replace(WEEKDAY_PATTERN, '').replace(TIME_PATTERN, '');
   const [, first, second, year] = YEAR_LAST_PATTERN.exec(dateText) ?? [];
   const dayFirst = year ? buildIsoDate(year, second, first) : parseUnambiguousDate(dateText);
   const monthFirst = year ? buildIsoDate(year, first, second) : dayFirst;

@@ -8,6 +8,7 @@ test.each([
   '14/03/2026',
   '14.3.26',
   '3/14/2026 9:30 AM',
+  'Sat 14/3/2026 2pm',
   '14-Mar-26',
   'Saturday, March 14, 2026',
   '14th March 2026',
@@ -19,7 +20,7 @@ test.each([
   expect(getLastServiceDate(serviceDates, 'monthFirst', '2027-01-10')).toBe('2026-03-14');
 });
 
-test.each(['spring', 'March 2026', '31/02/2026', '0/0/00', '2026', '1899-12-30'])(
+test.each(['spring', 'maybe 12 of 26', 'March 2026', '31/02/2026', '0/0/00', '2026', '1899-12-30'])(
   'reads no date in %s',
   text => {
     expect(parseServiceDate(text)).toBeNull();

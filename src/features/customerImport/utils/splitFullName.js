@@ -14,9 +14,14 @@ function getLastNameIndex(words) {
   return index;
 }
 
+function isFullName(text) {
+  const words = splitWords(text);
+  return words.length > 1 && !PARTICLE_PATTERN.test(words[0]) && !SUFFIX_PATTERN.test(words.at(-1));
+}
+
 /**
- * Returns `{ firstName, lastName }` for "Sam Carter" and "Carter, Sam". A business name, and a name
- * without a given name such as "Mrs Patel", stay whole in firstName.
+ * Returns `{ firstName, lastName }` for "Sam Carter" and "Carter, Sam". A business name, a list of
+ * people, and a name without a given name such as "Mrs Patel", stay whole in firstName.
  */
 export function splitFullName(fullName) {
   const words = splitWords(fullName);
@@ -24,9 +29,17 @@ export function splitFullName(fullName) {
   if (BUSINESS_PATTERN.test(fullName)) {
     return wholeName;
   }
-  const commaParts = wholeName.firstName.split(/ ?, ?/);
-  if (commaParts.length === 2 && commaParts[1] && !SUFFIX_PATTERN.test(commaParts[1])) {
-    return { firstName: commaParts[1], lastName: commaParts[0] };
+  const [beforeComma, ...otherParts] = wholeName.firstName.split(/ ?, ?/).filter(Boolean);
+  const givenParts = otherParts.filter(part => !SUFFIX_PATTERN.test(part));
+  if (
+    givenParts.length > 1 ||
+    (givenParts.length === 1 && [beforeComma, ...givenParts].every(isFullName))
+  ) {
+    return wholeName;
+  }
+  if (givenParts.length === 1) {
+    const suffixes = otherParts.filter(part => SUFFIX_PATTERN.test(part));
+    return { firstName: givenParts[0], lastName: [beforeComma, ...suffixes].join(' ') };
   }
   const lastNameIndex = Math.max(0, getLastNameIndex(words));
   const givenWords = words.slice(0, lastNameIndex);
