@@ -1,10 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, GUTTER } from '../theme/metrics';
 import { ErrorNotice } from './ErrorNotice';
 import { QueryFallback } from './QueryFallback';
-
-const DISABLED = { disabled: true };
+import { VirtualList } from './VirtualList';
 
 const getItemId = item => item.id;
 
@@ -13,10 +11,10 @@ function CardGap() {
 }
 
 /**
- * A FlashList over the RTK infinite query `query`, with its loading, error and empty states.
- * `data` defaults to the rows of the loaded pages. Other props go to FlashList.
+ * A list over the RTK infinite query `query`, with its loading, error and empty states.
+ * `data` defaults to the rows of the loaded pages. Other props go to VirtualList.
  */
-export function PagedList({ query, data, emptyState, bottomPadding = GUTTER, ...listProps }) {
+export function PagedList({ query, data, emptyState, ...listProps }) {
   const items = data ?? query.data?.pages.flat() ?? [];
 
   function loadNextPage() {
@@ -34,18 +32,13 @@ export function PagedList({ query, data, emptyState, bottomPadding = GUTTER, ...
           style={styles.error}
         />
       )}
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={getItemId}
         ItemSeparatorComponent={CardGap}
         ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // The default anchors on the first visible row, which hides a row inserted above it.
-        maintainVisibleContentPosition={DISABLED}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomPadding }}
         {...listProps}
       />
     </>
