@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { ServicesContext } from './hooks/useServices';
 import { TodayProvider } from './hooks/useToday';
 import { Startup } from './navigation/Startup';
@@ -23,7 +24,9 @@ export function App({ services }) {
           <ServicesContext value={services}>
             <StoreProvider store={store}>
               <TodayProvider>
-                <Startup />
+                <DoubleTapGuard>
+                  <Startup />
+                </DoubleTapGuard>
               </TodayProvider>
             </StoreProvider>
           </ServicesContext>

@@ -1,6 +1,7 @@
 import { PortalProvider } from '@gorhom/portal';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSuppressTouches } from './DoubleTapGuard';
 
 const SetOpenSheetCountContext = createContext(null);
 
@@ -21,12 +22,18 @@ export function SheetHost({ children }) {
   );
 }
 
+/** Call it in any component that covers the screen through a Portal. */
 export function useSheetRegistration() {
   const setOpenSheetCount = useContext(SetOpenSheetCountContext);
+  const suppressTouches = useSuppressTouches();
   useEffect(() => {
+    suppressTouches();
     setOpenSheetCount(count => count + 1);
-    return () => setOpenSheetCount(count => count - 1);
-  }, [setOpenSheetCount]);
+    return () => {
+      suppressTouches();
+      setOpenSheetCount(count => count - 1);
+    };
+  }, [setOpenSheetCount, suppressTouches]);
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

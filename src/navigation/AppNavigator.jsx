@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { useSuppressTouches } from '../components/DoubleTapGuard';
 import { BACKUP_ROUTES } from '../features/backup/routes';
 import { CUSTOMER_IMPORT_ROUTES } from '../features/customerImport/routes';
 import { CUSTOMER_ROUTES } from '../features/customers/routes';
@@ -34,6 +35,7 @@ const ONBOARDING_ROUTES = [{ name: 'Onboarding', component: OnboardingScreen }];
 export function AppNavigator() {
   const { trade } = useProfile();
   const { isDark, colors } = useTheme();
+  const suppressTouches = useSuppressTouches();
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -41,7 +43,10 @@ export function AppNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ focus: suppressTouches }}
+      >
         {(trade ? MAIN_ROUTES : ONBOARDING_ROUTES).map(route => (
           <Stack.Screen key={route.name} {...route} />
         ))}
