@@ -4,7 +4,7 @@ import { useServices } from './useServices';
 import { useToday } from './useToday';
 
 export function useFormatters() {
-  const { locale } = useServices();
+  const { locale, hourCycle } = useServices();
   const today = useToday();
-  return useMemo(() => createFormatters(locale, today), [locale, today]);
+  return useMemo(() => createFormatters(locale, today, hourCycle), [locale, today, hourCycle]);
 }

@@ -17,9 +17,9 @@ export function getIntlFormatter(Formatter, locale, options) {
 
 /**
  * Returns the display formatters for `locale`. Dates include the year when it differs from the
- * year of `today` (YYYY-MM-DD).
+ * year of `today` (YYYY-MM-DD). `hourCycle` is Intl's option, and defaults to the locale's.
  */
-export function createFormatters(locale, today) {
+export function createFormatters(locale, today, hourCycle) {
   // A cached formatter keeps its time zone after the phone changes zone, so local values are
   // formatted as UTC.
   function formatWallClock(isoDate, isoTime, options) {
@@ -39,7 +39,7 @@ export function createFormatters(locale, today) {
 
   const formatDate = isoDate => formatDateWithOptionalYear(isoDate, SHORT_DATE);
   const formatLongDate = isoDate => formatDateWithOptionalYear(isoDate, LONG_DATE);
-  const formatTime = isoTime => formatWallClock(today, isoTime, TIME);
+  const formatTime = isoTime => formatWallClock(today, isoTime, { ...TIME, hourCycle });
   const formatNumber = value => getIntlFormatter(Intl.NumberFormat, locale, {}).format(value);
 
   /** Formats an ISO timestamp as a time when it is today, otherwise as a date and a time. */

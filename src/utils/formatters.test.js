@@ -20,6 +20,10 @@ test('uses the 24-hour clock of the locale', () => {
   expect(createFormatters('de-DE', TODAY).formatTime('15:30')).toBe('15:30');
 });
 
+test('prefers hourCycle to the clock of the locale', () => {
+  expect(createFormatters('en-US', TODAY, 'h23').formatTime('15:30')).toBe('15:30');
+});
+
 test('adds the date to a timestamp from an earlier day', () => {
   const timestamp = new Date(2027, 0, 9, 9, 32).toISOString();
 
