@@ -1,3 +1,4 @@
+const { withXcodeProject } = require('expo/config-plugins');
 const { version } = require('./package.json');
 const colors = require('./src/theme/colors.json');
 
@@ -22,6 +23,16 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'WRITE_CONTACTS',
   'WRITE_EXTERNAL_STORAGE',
 ].map(name => `android.permission.${name}`);
+
+// With SOURCEMAP_FILE, React Native's build phase moves the debug data out of the Hermes bundle and
+// into that file. Android does so by default.
+function withIosSourceMap(config) {
+  return withXcodeProject(config, projectConfig => {
+    const sourceMapPath = '"$(PROJECT_DIR)/main.jsbundle.map"';
+    projectConfig.modResults.addBuildProperty('SOURCEMAP_FILE', sourceMapPath, 'Release');
+    return projectConfig;
+  });
+}
 
 module.exports = {
   name: 'Vanbook',
@@ -78,5 +89,6 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 200, backgroundColor: NAVY },
     ],
+    withIosSourceMap,
   ],
 };
