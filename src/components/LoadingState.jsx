@@ -4,8 +4,9 @@ import { useTheme } from '../theme/ThemeProvider';
 export function LoadingState() {
   const { colors } = useTheme();
   return (
-    <View style={styles.container}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
+    // On a phone ActivityIndicator ignores aria-label.
+    <View accessible role="progressbar" aria-label="Loading" style={styles.container}>
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
     </View>
   );
 }

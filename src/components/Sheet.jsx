@@ -6,6 +6,7 @@ import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStylesHook } from '../theme/createStylesHook';
 import { CARD_GAP, GUTTER } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ export function Sheet({ title, subtitle, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useSheetRegistration();
+  useAnnouncement(title);
   useAndroidBack(true, () => onClose?.());
   useEffect(() => {
     Keyboard.dismiss();
@@ -33,7 +35,7 @@ export function Sheet({ title, subtitle, onClose, children }) {
 
   return (
     <Portal>
-      <View style={StyleSheet.absoluteFill}>
+      <View collapsable={false} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
         <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)} style={styles.scrim}>
           {onClose && (
             <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />

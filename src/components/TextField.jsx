@@ -1,10 +1,13 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStylesHook } from '../theme/createStylesHook';
 import { FIELD_RADIUS } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
+
+// Android paints selectionColor behind the text as given. iOS lightens it and uses it for the caret.
+const SELECTION_ALPHA = Platform.OS === 'android' ? '55' : 'ff';
 
 /**
  * A labelled TextInput with its `error` or `hint` below. `leading` and `trailing` are elements
@@ -43,7 +46,9 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          selectionColor={`${colors.accent}${SELECTION_ALPHA}`}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           {...inputProps}
           onFocus={() => setIsFocused(true)}

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
@@ -56,13 +57,26 @@ const renderToast = toastProps => <ToastContent {...toastProps} />;
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 export function ToastHost() {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The library's own avoidKeyboard works only on iOS.
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[StyleSheet.absoluteFill, styles.host]}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createStylesHook(({ colors, borderWidth }) => ({
+  host: { pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',

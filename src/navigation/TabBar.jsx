@@ -19,7 +19,8 @@ function TabButton({ tab, isActive, overdueCount, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <View style={[styles.indicator, isActive && styles.activeIndicator]}>
+      {/* Android drops the borderRadius of a flattened view that later gains a background. */}
+      <View collapsable={false} style={[styles.indicator, isActive && styles.activeIndicator]}>
         <Icon icon={tab.icon} size={22} color={isActive ? 'accent' : 'textMuted'} />
         {overdueCount > 0 && (
           <View style={styles.count}>
