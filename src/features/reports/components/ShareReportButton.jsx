@@ -4,28 +4,28 @@ import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Notice } from '../../../components/Notice';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useShareReportMutation } from '../api/reportsApi';
+import { useShareReport } from '../hooks/useShareReport';
 
 export function ShareReportButton({ noteId }) {
   const { formatCount } = useFormatters();
-  const [shareReport, { data, error, isLoading, reset }] = useShareReportMutation();
+  const { isBusy, error, omittedPhotoCount, share, reset } = useShareReport(noteId);
   const dismissal = { label: 'Dismiss', onPress: reset };
   return (
     <View style={styles.container}>
       <ErrorNotice error={error} dismissal={dismissal} />
-      {data?.omittedPhotoCount > 0 && (
+      {omittedPhotoCount > 0 && (
         <Notice
           tone="warning"
           dismissal={dismissal}
-          message={`The report leaves out ${formatCount(data.omittedPhotoCount, 'photo')} that couldn’t be opened.`}
+          message={`The report leaves out ${formatCount(omittedPhotoCount, 'photo')} that couldn’t be opened.`}
         />
       )}
       <Button
         variant="secondary"
         icon={FileText}
         label="Share report"
-        isBusy={isLoading}
-        onPress={() => shareReport(noteId)}
+        isBusy={isBusy}
+        onPress={share}
       />
     </View>
   );

@@ -8,6 +8,7 @@ import {
 } from '../../../../tests/support/records';
 import {
   createOnboardedServices,
+  fillField,
   openCustomer,
   press,
   renderApp,
@@ -38,6 +39,19 @@ test('opens the share sheet with a PDF', async () => {
   await waitFor(() =>
     expect(shareSheet.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]),
   );
+});
+
+test('keeps other screens current while a report is printing', async () => {
+  const { pdfPrinter } = await openNote();
+  jest.spyOn(pdfPrinter, 'printToFile').mockReturnValue(new Promise(() => {}));
+  await press('Share report');
+
+  await press('Back');
+  await press('Edit customer');
+  await fillField('First name', 'Robin');
+  await press(/^Save/);
+
+  expect(await screen.findByRole('heading', { name: 'Robin Whitfield' })).toBeOnTheScreen();
 });
 
 test('says why printing failed', async () => {
