@@ -43,6 +43,7 @@ export function Sheet({ title, subtitle, onClose, children }) {
         </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
+          pointerEvents="box-none"
           style={[styles.frame, { paddingTop: insets.top + GUTTER }]}
         >
           <Animated.View
@@ -81,7 +82,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     left: 0,
     backgroundColor: colors.scrim,
   },
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1 },
   content: { gap: CARD_GAP, paddingHorizontal: GUTTER },
 }));

@@ -57,13 +57,13 @@ const renderToast = toastProps => <ToastContent {...toastProps} />;
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 export function ToastHost() {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   // The library's own avoidKeyboard works only on iOS.
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[StyleSheet.absoluteFill, styles.host]}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
     >
       <Toast
         config={TOAST_CONFIG}
@@ -76,7 +76,6 @@ export function ToastHost() {
 }
 
 const useStyles = createStylesHook(({ colors, borderWidth }) => ({
-  host: { pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -18,3 +18,17 @@ testInBrowser(
     await sheet.waitFor({ state: 'detached' });
   },
 );
+
+testInBrowser(
+  'closes a sheet when its scrim is pressed',
+  { scenario: 'empty' },
+  async (page, { press, fill }) => {
+    await press('Add customer');
+    await fill('First name', 'Ada');
+    await press('Close');
+
+    await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 195, y: 100 } });
+
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+  },
+);
