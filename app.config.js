@@ -83,6 +83,8 @@ module.exports = {
       },
     ],
     ['expo-contacts', { contactsPermission: PERMISSION_TEXTS.contacts }],
+    // The interface is in English only, and its arrows do not mirror.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
