@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { waitForQuietPage } from '../support/waitForQuietPage.js';
 
 const IMAGE_PATH = fileURLToPath(new URL('../../../assets/icon.png', import.meta.url));
 const UNREADABLE_IMAGE = { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('x') };
@@ -52,6 +53,14 @@ const fillEditor = runSteps(
   fill('Job details', 'Roots again at 40 ft. Suggested a camera inspection in spring.'),
 );
 const keepDraft = runSteps(fillEditor, press('Close'), press('Keep as draft'));
+const keepEdit = runSteps(
+  openDanaNote,
+  press('Edit note'),
+  tickFirstItem,
+  press('Close'),
+  press('Keep as draft'),
+  waitForText('Resume editing'),
+);
 const pickDate = date => runSteps(fill('Date', date), press('Done'));
 
 const RUNS_BY_NAME = {
@@ -77,7 +86,9 @@ const RUNS_BY_NAME = {
       faults.failingReadPattern = /thumbnailFileName/;
     }),
     openCustomer('Dana'),
-    scrollTo('Couldn’t load this'),
+    waitForText('Follow-ups'),
+    waitForQuietPage,
+    scrollTo('Service history'),
   ),
   note: runSteps(openDanaNote, waitForText('Job details')),
   'note-checklist': runSteps(
@@ -88,11 +99,21 @@ const RUNS_BY_NAME = {
   'note-20-photos': runSteps(openCustomer('Lena'), press(/, 20 photos/), scrollTo(/^Photos$/)),
   'note-long-name': openLatestNote('Westminster'),
   'note-delete': runSteps(openDanaNote, press('Delete note'), waitForText('Delete this note?')),
+  'note-unsaved-changes': keepEdit,
   editor: runSteps(fillEditor, takePhotos, press('Done'), scrollTo('Gate code')),
   'editor-end': runSteps(fillEditor, takePhotos, press('Done'), scrollTo('Change')),
   'editor-first-job': openEditor('Maeve'),
   'editor-long-name': openEditor('Westminster'),
   'editor-other-draft': runSteps(keepDraft, press('New service note'), waitForText('Resume that')),
+  'editor-resumed-edit': runSteps(keepEdit, press('Resume editing'), waitForText('Showing your')),
+  'editor-job-date': runSteps(openEditor('Dana'), press('Job date')),
+  'editor-photo-limit': runSteps(
+    openCustomer('Lena'),
+    press(/, 20 photos/),
+    press('Edit note'),
+    press('Camera'),
+    scrollTo('Delete one to add another'),
+  ),
   'editor-change-type': runSteps(fillEditor, press('Water heater service', 'radio')),
   'editor-next-due': runSteps(openEditor('Dana'), press('Next due')),
   'editor-invalid-due-date': runSteps(
@@ -140,6 +161,14 @@ const RUNS_BY_NAME = {
       faults.pendingReadPattern = /FROM noteDraft WHERE/;
     }),
     press('New service note'),
+  ),
+  'editor-error': runSteps(
+    openCustomer('Dana'),
+    configure(({ faults }) => {
+      faults.failingReadPattern = /FROM noteDraft WHERE/;
+    }),
+    press('New service note'),
+    waitForText('Couldn’t load this'),
   ),
   'draft-banner': runSteps(
     keepDraft,

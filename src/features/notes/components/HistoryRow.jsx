@@ -50,7 +50,7 @@ export const HistoryRow = memo(function HistoryRow({ note, onPress }) {
           {!isCompact && badge}
         </View>
         <AppText variant="detail" color="textMuted">
-          {joinPresent(details, ' · ')}
+          {joinPresent(details, isCompact ? '\n' : ' · ')}
         </AppText>
         {excerpt ? (
           <AppText variant="detail" numberOfLines={2}>

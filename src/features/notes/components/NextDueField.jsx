@@ -5,6 +5,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Touchable } from '../../../components/Touchable';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useToday } from '../../../hooks/useToday';
 import { countCalendarDays } from '../../../utils/dates';
 import { joinPresent } from '../../../utils/text';
@@ -22,6 +23,7 @@ function describeInterval({ date, nextDueDate }, today, formatCount) {
 /** `values` come from resolveNoteValues, and `onChange` receives draft fields. */
 export function NextDueField({ values, error, onChange }) {
   const today = useToday();
+  const separator = useIsCompactLayout() ? '\n' : ' · ';
   const { formatCount, formatLongDate } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const dueLabel = values.nextDueDate ? formatLongDate(values.nextDueDate) : 'No follow-up';
@@ -37,7 +39,7 @@ export function NextDueField({ values, error, onChange }) {
         >
           <View style={styles.text}>
             <AppText variant="detail" color="textMuted">
-              {joinPresent(['Next due', describeInterval(values, today, formatCount)], ' · ')}
+              {joinPresent(['Next due', describeInterval(values, today, formatCount)], separator)}
             </AppText>
             <AppText variant="bodyStrong">{dueLabel}</AppText>
             {error ? (
