@@ -29,7 +29,16 @@ export const scenes = [
   createSettingsScene('profession-setup', ['Profession setup'], 'Save setup'),
   createSettingsScene('reminder-time', ['Profession setup', 'Reminder time'], 'Done'),
   createSettingsScene('privacy', ['Privacy'], 'Opt out of analytics'),
-  createSettingsScene('service-types', ['Service types', 'Archive Backflow test'], 'Archived'),
+  createSettingsScene(
+    'service-types-archive',
+    ['Service types', 'Archive Backflow test'],
+    'Its follow-ups',
+  ),
+  createSettingsScene(
+    'service-types',
+    ['Service types', 'Archive Backflow test', 'Archive service type'],
+    'Archived',
+  ),
   createSettingsScene('service-type-form', ['Service types', 'Drain maintenance'], 'Checklist'),
   createSettingsScene(
     'service-type-step-menu',

@@ -44,7 +44,7 @@ export function ChecklistEditor({ form: { control, getValues, setFocus } }) {
 
   return (
     <>
-      <SectionHeader title="Checklist" detail="Old notes keep theirs" />
+      <SectionHeader title="Checklist" detail="For new notes" />
       {fields.map((field, index) => (
         <FormTextField
           key={field.id}

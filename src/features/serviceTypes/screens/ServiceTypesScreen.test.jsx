@@ -75,9 +75,18 @@ test('drops a blank checklist item', async () => {
   expect(await saveAndGetChecklist(services)).toEqual(['Inspect', 'Flush']);
 });
 
+test('says what happens to follow-ups before it archives a repeating type', async () => {
+  await openServiceTypes();
+
+  await press('Archive Drain maintenance');
+
+  expect(await screen.findByText(/Its follow-ups leave the Due tab/)).toBeOnTheScreen();
+});
+
 test('restores an archived service type', async () => {
   await openServiceTypes();
   await press('Archive Drain maintenance');
+  await press('Archive service type');
 
   await press('Restore Drain maintenance');
 
