@@ -42,6 +42,7 @@ export const COMMANDS = {
     },
   },
   importCustomers: {
+    weight: 2,
     async run({ phone, services, model, history, now }) {
       const { customers } = parseCustomerCsv(CSV_BYTES);
       const receipt = await importCustomers(services, { customers, dateOrder: 'monthFirst' });
@@ -57,9 +58,10 @@ export const COMMANDS = {
     },
   },
   undoImport: {
+    weight: 2,
     requiredRecords: 'receipts',
     async run({ services, model, history, pick }) {
-      const receipt = pick(history.receipts);
+      const receipt = pick(history.receipts.slice(-2));
       await undoImport(services, receipt);
       const [{ id }] = receipt.customers;
       const customers = model.customers.filter(customer => customer.id === id);

@@ -14,7 +14,9 @@ const DUE_DATES = [null, '2027-02-01', '2027-07-09'];
  * one. Returns the app's `draft` and the model's `expectedDraft`.
  */
 async function editNote({ services, model, pick }) {
-  const newNote = { id: services.generateId(), customerId: pick(model.customers).id };
+  // Favours the latest customer, so that an undo often follows work on an imported one.
+  const customer = pick([model.customers.at(-1), pick(model.customers)]);
+  const newNote = { id: services.generateId(), customerId: customer.id };
   const { id, customerId } = pick([newNote, pick([newNote, ...model.notes, ...model.drafts])]);
   const draft = await openDraft(services, { noteId: id, customerId });
   const previous = model.drafts.find(record => record.id === id) ?? { photos: [], removedIds: [] };

@@ -75,11 +75,8 @@ export const scenes = [
     prepare: ({ faults }) => (faults.pendingReadPattern = /quick_check/),
   }),
   defineScene('confirm', 'Restore backup?', pickArchive),
-  defineScene('restore-progress', 'Saving your records', async helpers => {
-    await helpers.services.evaluate(({ database }) => {
-      database.runTransaction = () => new Promise(() => {});
-    });
-    await startRestore(helpers);
+  defineScene('restore-progress', 'Saving your records', startRestore, {
+    prepare: ({ faults }) => (faults.pendingReadPattern = /cache_size/),
   }),
   defineScene('damaged-photo', 'can’t be restored', helpers =>
     startRestore(helpers, damageFirstPhoto()),
