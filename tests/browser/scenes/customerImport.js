@@ -90,6 +90,10 @@ export const scenes = [
   }),
   createFileScene('file-new', { text: 'Alma Novak' }),
   createFileScene('file-already-here', { controls: [['Already here', 'radio']], text: 'Left as' }),
+  createFileScene('file-nobody-new', {
+    file: createCsvFile('again.csv', ['Name,Phone', 'Dana Whitfield,312-555-0104']),
+    text: 'Nobody new to import',
+  }),
   createFileScene('file-skipped', { controls: [['Skipped', 'radio']], text: 'These can’t' }),
   createFileScene('file-columns', { controls: [['Check columns']], text: 'Tap a column' }),
   createFileScene('file-field', { controls: [['Check columns'], ['Boiler']], text: 'What is in' }),

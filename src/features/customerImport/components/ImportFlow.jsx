@@ -57,6 +57,9 @@ export function ImportFlow({
   const rows = replacement ? null : preview.data?.rows;
   const customers = rows?.filter(selection.isRowSelected).map(row => row.customer) ?? [];
   const customerCount = formatCount(customers.length, 'customer');
+  const noSelectionLabel = rows?.some(row => row.status === 'new')
+    ? 'Tick who to import'
+    : 'Nobody new to import';
   const footer = rows && (
     <>
       {error?.code === 'CANCELLED' ? (
@@ -65,7 +68,7 @@ export function ImportFlow({
         <ErrorNotice error={error} />
       )}
       <Button
-        label={customers.length > 0 ? `Import ${customerCount}` : 'Tick who to import'}
+        label={customers.length > 0 ? `Import ${customerCount}` : noSelectionLabel}
         disabled={customers.length === 0}
         onPress={() => startImport(customers, dateOrder)}
       />

@@ -6,13 +6,15 @@ import { Notice } from '../../../components/Notice';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { ImportFlow } from '../components/ImportFlow';
+import { useFilePicker } from '../hooks/useFilePicker';
 import { usePreview } from '../hooks/usePreview';
 import { previewContacts } from '../operations/previewContacts';
 
-export function ImportContactsScreen() {
+export function ImportContactsScreen({ navigation }) {
   const services = useServices();
   const toast = useToast();
   const preview = usePreview(useCallback(task => previewContacts(services, task), [services]));
+  const pickFile = useFilePicker(file => navigation.replace('ImportFile', file));
   const { access, rows } = preview.data ?? {};
 
   function extendAccess() {
@@ -40,8 +42,10 @@ export function ImportContactsScreen() {
     <EmptyState
       icon={BookUser}
       title="No contacts on this phone"
-      message="Go back to import a CSV file instead."
-    />
+      message="You can bring in a spreadsheet or another app’s export instead."
+    >
+      <Button label="Choose a CSV file" onPress={pickFile} />
+    </EmptyState>
   );
 
   return (

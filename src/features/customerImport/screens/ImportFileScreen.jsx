@@ -13,6 +13,10 @@ import { useFilePicker } from '../hooks/useFilePicker';
 import { usePreview } from '../hooks/usePreview';
 import { previewFile } from '../operations/previewFile';
 
+function getDateColumnKey(columnMapping) {
+  return columnMapping.map(column => column.field === 'lastService').join();
+}
+
 /** Route params: the document picker's `{ name, uri }`. The copy at `uri` is deleted on leaving. */
 export function ImportFileScreen({ navigation, route }) {
   const { name, uri } = route.params;
@@ -32,7 +36,10 @@ export function ImportFileScreen({ navigation, route }) {
 
   function changeMapping(columnMapping) {
     setCorrectedMapping(columnMapping);
-    setDateOrder(null);
+    // The date order was chosen for the dates of the earlier columns.
+    if (getDateColumnKey(columnMapping) !== getDateColumnKey(preview.data.columnMapping)) {
+      setDateOrder(null);
+    }
   }
 
   const options = preview.data && (

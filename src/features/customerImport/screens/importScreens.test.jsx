@@ -17,9 +17,9 @@ async function chooseFile(bytes) {
   return services;
 }
 
-async function openContacts(access) {
+async function openContacts(access, overrides) {
   const services = await renderAppWithRecords();
-  services.contacts.access = access;
+  Object.assign(services.contacts, { access, ...overrides });
   await press('Import customers');
   await press(/^From your contacts/);
   return services;
@@ -68,6 +68,25 @@ describe('from a file', () => {
     await press('Done');
 
     expect(await importSelection(services)).toMatchObject([{ address: 'Rose Cottage' }]);
+  });
+
+  test('keeps the service dates ticked after another column is corrected', async () => {
+    const services = await chooseFile(encodeLines('Name,Where,Last job', 'Dana,Leeds,2026-03-14'));
+    await press(/^Add last service dates/, 'checkbox');
+    await press(/^Check columns/);
+    await press('Where, Not imported');
+    await press('City', 'radio');
+    await press('Done');
+    await importSelection(services);
+
+    const notes = await services.database.getAll('SELECT date FROM serviceNote');
+    expect(notes).toEqual([{ date: '2026-03-14' }]);
+  });
+
+  test('says so when a file has nobody new', async () => {
+    await chooseFile(encodeLines('Name,Address', ',1 Ash Ct'));
+
+    expect(await screen.findByRole('button', { name: 'Nobody new to import' })).toBeDisabled();
   });
 
   test('Undo removes the imported customers', async () => {
@@ -132,6 +151,14 @@ describe('from contacts', () => {
     await press('Open Settings');
 
     expect(links.settingsOpenCount).toBe(1);
+  });
+
+  test('offers a file when the phone has no contacts', async () => {
+    const { documentPicker } = await openContacts('all', { entries: [] });
+    documentPicker.queueFile('customers.csv', readImportFixture('outlook-web-bom.csv'));
+    await press('Choose a CSV file');
+
+    expect(await screen.findByText('José Muñoz')).toBeOnTheScreen();
   });
 
   test('lists more contacts after limited access is extended', async () => {
