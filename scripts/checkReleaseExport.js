@@ -1,6 +1,5 @@
-// Usage: node scripts/checkReleaseExport.js <releaseDirectory> <sourceMapDirectory>
-// Both are outputs of `expo export` for Android and iOS: the first with --dump-assetmap, the second
-// with --source-maps.
+// Usage: node scripts/checkReleaseExport.js <releaseDirectory>
+// The directory is the output of `expo export --dump-assetmap --source-maps` for Android and iOS.
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -12,24 +11,24 @@ const TYPOGRAPHY_PATH = path.resolve(import.meta.dirname, '../src/theme/typograp
 // A source path is relative to the repository root. The last two are Metro's virtual modules.
 const RELEASE_SOURCE_PREFIXES = ['/index.js', '/src/', '/node_modules/', '\0', '__prelude__'];
 
-const [releaseDirectory, sourceMapDirectory] = process.argv.slice(2);
+const [releaseDirectory] = process.argv.slice(2);
 
 const readJson = filePath => JSON.parse(fs.readFileSync(filePath, 'utf8'));
 
-function getBundlePath(exportDirectory, platform) {
-  const { fileMetadata } = readJson(path.join(exportDirectory, 'metadata.json'));
-  return path.join(exportDirectory, fileMetadata[platform].bundle);
+function getBundlePath(platform) {
+  const { fileMetadata } = readJson(path.join(releaseDirectory, 'metadata.json'));
+  return path.join(releaseDirectory, fileMetadata[platform].bundle);
 }
 
 function listSourceProblems(platform) {
-  const { sources } = readJson(`${getBundlePath(sourceMapDirectory, platform)}.map`);
+  const { sources } = readJson(`${getBundlePath(platform)}.map`);
   return sources
     .filter(source => !RELEASE_SOURCE_PREFIXES.some(prefix => source.startsWith(prefix)))
     .map(source => `The ${platform} bundle contains ${source}, which is not release code`);
 }
 
 function listSizeProblems(platform) {
-  const bundlePath = getBundlePath(releaseDirectory, platform);
+  const bundlePath = getBundlePath(platform);
   const byteCount = fs.statSync(bundlePath).size;
   const summary = `The ${platform} bundle has ${byteCount} bytes`;
   console.log(summary);

@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'center',
     marginTop: -18,
+    paddingVertical: 12,
   },
   actionLabel: { textDecorationLine: 'underline' },
   dismiss: { marginLeft: -10, marginRight: -12 },

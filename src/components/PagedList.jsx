@@ -18,7 +18,7 @@ export function PagedList({ query, data, emptyState, ...listProps }) {
   const items = data ?? query.data?.pages.flat() ?? [];
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
       query.fetchNextPage();
     }
   }

@@ -27,6 +27,8 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // A multiline field whose return key submits holds one line of text, which wraps.
+  const isTextArea = inputProps.multiline && inputProps.submitBehavior !== 'submit';
   useAnnouncement(error);
 
   function handleBlur(event) {
@@ -53,7 +55,7 @@ export function TextField({
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, isTextArea && styles.textArea]}
         />
         {trailing}
       </View>
@@ -92,6 +94,6 @@ const useStyles = createStylesHook(({ colors, surface, typography, fontScale }) 
       outlineWidth: 0,
       outlineStyle: 'solid',
     },
-    multiline: { lineHeight, minHeight: 94 * fontScale, textAlignVertical: 'top' },
+    textArea: { lineHeight, minHeight: 94 * fontScale, textAlignVertical: 'top' },
   };
 });

@@ -1,5 +1,6 @@
 import { useBackupCleanup } from '../features/backup/hooks/useBackupCleanup';
 import { useCalendarSync } from '../features/calendar/hooks/useCalendarSync';
+import { useGetPhotoDirectoryUriQuery } from '../features/photos/api/photosApi';
 import { useOrphanPhotoCleanup } from '../features/photos/hooks/useOrphanPhotoCleanup';
 import { useSquareStartup } from '../features/square/hooks/useSquareStartup';
 
@@ -9,4 +10,6 @@ export function useBackgroundTasks() {
   useOrphanPhotoCleanup();
   useBackupCleanup();
   useSquareStartup();
+  // Keeps the result cached, so that thumbnails appear with their rows.
+  useGetPhotoDirectoryUriQuery();
 }

@@ -34,7 +34,7 @@ export function buildCustomerRow(customer, regionCode) {
     createdAt: customer.createdAt,
     updatedAt: customer.updatedAt,
     sortName: normalizeSearchText(getCustomerName(customer)),
-    searchText: buildCustomerSearchText({ ...customer, phoneKey }, regionCode),
+    searchText: buildCustomerSearchText({ ...customer, phoneKey }),
     phoneKey,
     emailKey: getEmailMatchKey(customer.email),
   };

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ChipRow } from '../../../components/ChipRow';
 import { SearchField } from '../../../components/SearchField';
+import { VirtualList } from '../../../components/VirtualList';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServices } from '../../../hooks/useServices';
 import { CARD_GAP, GUTTER, MIN_TARGET_SIZE } from '../../../theme/metrics';
@@ -24,8 +24,6 @@ const STATUSES = {
     emptyHint: 'Nothing was skipped.',
   },
 };
-
-const DISABLED = { disabled: true };
 
 function getInitialStatus(rows) {
   return Object.keys(STATUSES).find(status => rows.some(row => row.status === status)) ?? 'new';
@@ -90,16 +88,12 @@ export function PreviewList({ rows, selection, options }) {
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
+      <VirtualList
         data={visibleRows}
         keyExtractor={row => row.key}
         getItemType={row => row.status}
         renderItem={renderRow}
         ListHeaderComponent={header}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={DISABLED}
-        contentContainerStyle={styles.content}
       />
     </>
   );
@@ -107,7 +101,6 @@ export function PreviewList({ rows, selection, options }) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: GUTTER, paddingBottom: CARD_GAP - 4 },
-  content: { paddingHorizontal: GUTTER },
   header: { gap: CARD_GAP, paddingTop: 4 },
   hintRow: {
     minHeight: MIN_TARGET_SIZE,

@@ -19,7 +19,7 @@ function TradeTile({ tradeKey, isSelected, isFullWidth, onPress }) {
       {color => (
         <>
           <Icon icon={icon} size={28} color={isSelected ? color : 'accent'} />
-          <AppText variant="name" color={color}>
+          <AppText variant="name" color={color} style={styles.label}>
             {label}
           </AppText>
           {isSelected && (
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   halfWidth: { flexGrow: 1, flexBasis: '45%', gap: 10 },
   fullWidth: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 12 },
+  label: { flexShrink: 1 },
   check: { position: 'absolute', top: 16, right: 14 },
 });

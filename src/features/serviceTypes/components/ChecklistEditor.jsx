@@ -52,6 +52,7 @@ export function ChecklistEditor({ form: { control, getValues, setFocus } }) {
           name={getFieldName(index)}
           label={`Step ${index + 1}`}
           isLabelHidden
+          multiline
           placeholder={`Step ${index + 1}`}
           onNext={() => focusNextItem(index)}
           trailing={
