@@ -97,7 +97,7 @@ export const scenes = [
   createSignInScene('connecting', 'slow', 'Connecting…'),
   createSignInScene('cancelled', 'cancelled', 'Sign-in was canceled'),
   createSignInScene('denied', 'denied', 'wasn’t allowed'),
-  createSignInScene('first-sync', 'slow', 'Read-only'),
+  createSignInScene('first-sync', 'slow', 'Getting your customers'),
   createSignInScene('first-sync-failed', 'error', 'Square had a problem'),
   createFailedUpdateScene('reconnect', 'revoked', 'Sign in to Square again'),
   createFailedUpdateScene('matches-offline', 'offline', 'Can’t reach Square'),
@@ -127,6 +127,22 @@ export const scenes = [
       await helpers.openTab('Customers');
       await helpers.openCustomer('Amir Rahimi');
       await helpers.getControl('Square is not connected').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'long-name',
+    prepare: ({ square }) => {
+      square.account.customers = [
+        {
+          id: 'SQ_LONG',
+          company_name: 'Westminster Gardens Condominium Association, Incorporated',
+          email_address: 'building.maintenance.committee@westminster-gardens.example.com',
+        },
+      ];
+    },
+    async run(page, helpers) {
+      await connect(helpers);
+      await helpers.getControl('Confirm Westminster').scrollIntoViewIfNeeded();
     },
   },
   {

@@ -18,13 +18,13 @@ export function DisconnectSheet({ onClose }) {
   return (
     <ConfirmSheet
       title="Disconnect Square?"
-      message="Your Square sign-in and saved payments are removed from this phone. Your customers and their links stay."
+      message="This deletes your sign-in and saved payments. Customers and links stay."
       confirmLabel="Disconnect Square"
       error={error}
       onConfirm={handleConfirm}
       onCancel={onClose}
     >
-      <Notice message="To end access in Square too, remove Vanbook under App integrations in your Square Dashboard settings." />
+      <Notice message="To end access in Square too, remove Vanbook under App integrations in your Square settings." />
     </ConfirmSheet>
   );
 }
