@@ -97,7 +97,15 @@ export const scenes = [
   createSignInScene('connecting', 'slow', 'Connecting…'),
   createSignInScene('cancelled', 'cancelled', 'Sign-in was canceled'),
   createSignInScene('denied', 'denied', 'wasn’t allowed'),
-  createSignInScene('first-sync', 'slow', 'Getting your customers'),
+  {
+    name: 'first-sync',
+    query: { square: 'slow' },
+    async run(page, helpers) {
+      await openSquare(helpers);
+      await helpers.press('Connect Square');
+      await page.getByLabel('Updating').waitFor();
+    },
+  },
   createSignInScene('first-sync-failed', 'error', 'Square had a problem'),
   createFailedUpdateScene('reconnect', 'revoked', 'Sign in to Square again'),
   createFailedUpdateScene('matches-offline', 'offline', 'Can’t reach Square'),
