@@ -30,13 +30,8 @@ async function openSquare() {
   await screen.findByRole('radio', { name: 'Only in Square 8' });
 }
 
-/** Returns the RefreshControl props of the topmost list. */
-function getRefreshProps() {
-  const lists = screen.container.queryAll(
-    element => element.props.refreshControl?.type === RefreshControl,
-  );
-  return lists.at(-1).props.refreshControl.props;
-}
+// React Native's Jest mock keeps the last mounted control, which belongs to the topmost screen.
+const getRefreshProps = () => RefreshControl.latestRef.props;
 
 const pullToRefresh = () => act(async () => void getRefreshProps().onRefresh());
 
