@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { RowGroup } from '../../../components/RowGroup';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { joinPresent } from '../../../utils/text';
 
 const ROWS = [
@@ -13,6 +14,9 @@ const ROWS = [
 /** `phoneCounts` is null when the database cannot be read. */
 export function CountComparison({ backupCounts, phoneCounts }) {
   const { formatNumber } = useFormatters();
+  const isCompact = useIsCompactLayout();
+  const textVariant = isCompact ? 'detail' : 'body';
+  const rowStyle = [styles.row, isCompact && styles.compactRow];
 
   function renderRow({ label, countKey }) {
     const backupCount = formatNumber(backupCounts[countKey]);
@@ -27,16 +31,16 @@ export function CountComparison({ backupCounts, phoneCounts }) {
         accessible
         role="group"
         aria-label={`${label}: ${sentence}`}
-        style={styles.row}
+        style={rowStyle}
       >
-        <AppText variant="detail" style={styles.label}>
+        <AppText variant={textVariant} style={styles.label}>
           {label}
         </AppText>
-        <AppText variant="detailStrong" style={styles.count}>
+        <AppText variant={isCompact ? 'detailStrong' : 'bodyStrong'} style={styles.count}>
           {backupCount}
         </AppText>
         {phoneCount && (
-          <AppText variant="detail" color="textMuted" style={styles.count}>
+          <AppText variant={textVariant} color="textMuted" style={styles.count}>
             {phoneCount}
           </AppText>
         )}
@@ -46,7 +50,7 @@ export function CountComparison({ backupCounts, phoneCounts }) {
 
   return (
     <RowGroup>
-      <View aria-hidden style={styles.row}>
+      <View aria-hidden style={rowStyle}>
         <View style={styles.label} />
         <AppText variant="captionStrong" color="textMuted" style={styles.count}>
           Backup
@@ -63,7 +67,8 @@ export function CountComparison({ backupCounts, phoneCounts }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  row: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  compactRow: { minHeight: 36 },
   label: { flex: 4 },
   count: { flex: 3, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
