@@ -44,7 +44,7 @@ export const COMMANDS = {
   importCustomers: {
     weight: 2,
     async run({ phone, services, model, history, now }) {
-      const { customers } = parseCustomerCsv(CSV_BYTES);
+      const { customers } = await parseCustomerCsv(CSV_BYTES);
       const receipt = await importCustomers(services, { customers, dateOrder: 'monthFirst' });
       history.receipts.push(receipt);
       const [{ id: customerId }] = receipt.customers;

@@ -75,8 +75,15 @@ export const scenes = [
     prepare: ({ faults }) => (faults.pendingReadPattern = /quick_check/),
   }),
   defineScene('confirm', 'Restore backup?', pickArchive),
-  defineScene('restore-progress', 'Saving your records', startRestore, {
-    prepare: ({ faults }) => (faults.pendingReadPattern = /cache_size/),
+  defineScene('restore-progress', 'Saving your records', async helpers => {
+    await helpers.services.evaluate(({ database }) => {
+      const { runTransaction } = database;
+      let transactionCount = 0;
+      // The first transaction is the clean-up, and the second is the commit.
+      database.runTransaction = task =>
+        ++transactionCount > 1 ? new Promise(() => {}) : runTransaction(task);
+    });
+    await startRestore(helpers);
   }),
   defineScene('damaged-photo', 'can’t be restored', helpers =>
     startRestore(helpers, damageFirstPhoto()),
