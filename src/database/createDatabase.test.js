@@ -10,7 +10,7 @@ import { sleep } from '../utils/async';
 import { isDiskFullError } from '../utils/errors';
 import { DATABASE_VERSION } from './migrations';
 import { countCustomers } from './repositories/customerRepository';
-import { getDeviceState, setDeviceState } from './repositories/deviceStateRepository';
+import { getProfile, updateProfile } from './repositories/profileRepository';
 
 test.each([
   ['journal_mode', 'wal'],
@@ -28,17 +28,14 @@ test('keeps a concurrent write out of a transaction that rolls back', async () =
 
   await Promise.allSettled([
     database.runTransaction(async transaction => {
-      await setDeviceState(transaction, 'inside', 1);
+      await updateProfile(transaction, { theme: 'dark' });
       await sleep(10);
       throw new Error('Injected failure');
     }),
-    setDeviceState(database, 'outside', 2),
+    updateProfile(database, { font: 'serif' }),
   ]);
 
-  expect([
-    await getDeviceState(database, 'inside'),
-    await getDeviceState(database, 'outside'),
-  ]).toEqual([null, 2]);
+  expect(await getProfile(database)).toMatchObject({ theme: 'light', font: 'serif' });
 });
 
 test('reports a full disk, not the failed rollback after it', async () => {

@@ -15,12 +15,6 @@ CREATE TABLE profile (
 );
 INSERT INTO profile (id) VALUES (1);
 
--- State that belongs to one phone and is left out of backups. value is JSON.
-CREATE TABLE deviceState (
-  key TEXT PRIMARY KEY NOT NULL,
-  value TEXT NOT NULL
-);
-
 CREATE TABLE serviceType (
   id TEXT PRIMARY KEY NOT NULL,
   name TEXT NOT NULL,

@@ -58,7 +58,6 @@ export function CustomerScreen({ navigation, route }) {
       <ContactDetails customer={customer} />
       <CalendarSyncNotice customerId={customerId} />
       <CustomerDueList customerId={customerId} />
-      <TransactionsSection customer={customer} />
     </View>
   );
 
@@ -67,6 +66,7 @@ export function CustomerScreen({ navigation, route }) {
       <ServiceHistoryList
         customerId={customerId}
         header={summary}
+        footer={<TransactionsSection customer={customer} />}
         refreshControl={refreshControl}
       />
     </Screen>

@@ -39,8 +39,8 @@ function EmptyHistory() {
   );
 }
 
-/** The customer card's scrolling body: the `header` element, then the paged service history. */
-export function ServiceHistoryList({ customerId, header, refreshControl }) {
+/** The customer card's scrolling body: `header`, the paged service history, then `footer`. */
+export function ServiceHistoryList({ customerId, header, footer, refreshControl }) {
   const navigation = useNavigation();
   const query = useListHistoryInfiniteQuery(customerId);
   const openNote = useCallback(noteId => navigation.navigate('Note', { noteId }), [navigation]);
@@ -54,6 +54,7 @@ export function ServiceHistoryList({ customerId, header, refreshControl }) {
       query={query}
       renderItem={renderNote}
       refreshControl={refreshControl}
+      ListFooterComponent={footer}
       emptyState={<EmptyHistory />}
       ListHeaderComponent={
         <>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -8,6 +8,7 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { CARD_GAP } from '../../../theme/metrics';
 import { useGetSquareConnectionQuery, useGetSquarePaymentSummaryQuery } from '../api/squareApi';
 import { PaymentRow } from './PaymentRow';
 import { PaymentSyncStatus } from './PaymentSyncStatus';
@@ -57,7 +58,7 @@ function LatestPayments({ customer }) {
 function ConnectRow() {
   const navigation = useNavigation();
   return (
-    <RowGroup>
+    <RowGroup style={styles.connectRow}>
       <ListRow
         icon={CreditCard}
         title="Square is not connected"
@@ -77,12 +78,16 @@ export function TransactionsSection({ customer }) {
     return <ConnectRow />;
   }
   return (
-    <>
+    <View style={styles.section}>
       <PaymentSyncStatus title="Transactions" connection={connection} />
       {/* Until the first sync completes the cache is partial, and its total would be wrong. */}
       {connection.lastSyncAt && <LatestPayments customer={customer} />}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: 10 } });
+const styles = StyleSheet.create({
+  section: { gap: CARD_GAP, marginTop: CARD_GAP },
+  connectRow: { marginTop: CARD_GAP },
+  row: { paddingVertical: 10 },
+});

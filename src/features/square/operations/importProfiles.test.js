@@ -28,6 +28,7 @@ test('imports a profile as a linked customer', async () => {
 
 test.each([
   [{ company_name: 'Acme', email_address: 'a@example.com' }, [{ firstName: 'Acme', notes: null }]],
+  [{ company_name: 'Acme', family_name: 'Lee' }, [{ firstName: 'Acme', notes: 'Last name: Lee' }]],
   [{ family_name: 'Stein', email_address: 'a@example.com' }, [{ firstName: 'Stein' }]],
   [{ email_address: 'a@example.com', phone_number: '555' }, [{ firstName: 'a@example.com' }]],
   [{ phone_number: '+1-312-555-0104' }, [{ firstName: '+1-312-555-0104' }]],

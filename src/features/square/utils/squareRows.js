@@ -44,9 +44,11 @@ export function buildSquareCustomerRow(profile, regionCode) {
     return null;
   }
   const validEmail = email && isEmailAddress(email) ? email : null;
+  const familyName = trimToNull(profile.family_name);
   // Values that have no field of their own are kept in the notes.
   const noteLines = [
     company && company !== name.firstName && `Company: ${company}`,
+    company === name.firstName && familyName && !name.lastName && `Last name: ${familyName}`,
     email && !validEmail && `Email: ${email}`,
     profile.note,
   ];
