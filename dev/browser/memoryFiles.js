@@ -42,14 +42,11 @@ export function createMemoryFiles(faults) {
     cacheDirectoryUri: '/cache',
     joinPath: (directoryUri, name) => `${directoryUri}/${name}`,
     createDirectory: uri => void directoryUris.add(uri),
-    listNames: directoryUri => [
+    listNames: async directoryUri => [
       ...new Set(
         listDescendantUris(directoryUri).map(uri => uri.slice(directoryUri.length).split('/')[1]),
       ),
     ],
-    async listNamesAsync(uri) {
-      return this.listNames(uri);
-    },
     getFileInfo(uri) {
       const file = filesByUri.get(uri);
       return file ? { byteSize: file.bytes.length, modifiedAtMs: file.modifiedAtMs } : null;

@@ -36,7 +36,7 @@ describe.each([
     reader.close();
   });
 
-  test('deletes a directory but not a sibling whose name starts the same', () => {
+  test('deletes a directory but not a sibling whose name starts the same', async () => {
     const files = createFiles();
     for (const name of ['photos', 'photos-2']) {
       const directoryUri = files.joinPath(files.documentDirectoryUri, name);
@@ -46,6 +46,6 @@ describe.each([
 
     files.deleteDirectory(files.joinPath(files.documentDirectoryUri, 'photos'));
 
-    expect(files.listNames(files.documentDirectoryUri)).toEqual(['photos-2']);
+    expect(await files.listNames(files.documentDirectoryUri)).toEqual(['photos-2']);
   });
 });

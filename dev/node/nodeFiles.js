@@ -34,8 +34,7 @@ export function createNodeFiles(dataDirectory) {
     cacheDirectoryUri,
     joinPath: (directoryUri, name) => path.join(directoryUri, name),
     createDirectory: uri => void fs.mkdirSync(uri, { recursive: true }),
-    listNames: uri => (fs.existsSync(uri) ? fs.readdirSync(uri) : []),
-    listNamesAsync: async uri => (fs.existsSync(uri) ? fs.readdirSync(uri) : []),
+    listNames: async uri => (fs.existsSync(uri) ? fs.readdirSync(uri) : []),
     getFileInfo(uri) {
       const stats = fs.statSync(uri, { throwIfNoEntry: false });
       return stats ? { byteSize: stats.size, modifiedAtMs: stats.mtimeMs } : null;

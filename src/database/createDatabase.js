@@ -28,17 +28,9 @@ function createExecutor(withConnection) {
 
 async function runInTransaction(connection, task) {
   await connection.execAsync('BEGIN IMMEDIATE');
-  try {
-    const result = await task(createExecutor(statement => statement(connection)));
-    await connection.execAsync('COMMIT');
-    return result;
-  } catch (error) {
-    // SQLite rolls back by itself on a full disk, and a second ROLLBACK would hide that error.
-    if (await connection.isInTransactionAsync()) {
-      await connection.execAsync('ROLLBACK');
-    }
-    throw error;
-  }
+  const result = await task(createExecutor(statement => statement(connection)));
+  await connection.execAsync('COMMIT');
+  return result;
 }
 
 async function openMigratedConnection(driver) {
@@ -56,6 +48,7 @@ async function openMigratedConnection(driver) {
     );
     return connection;
   } catch (error) {
+    // Closing also rolls back a migration that failed.
     await connection.closeAsync();
     throw error;
   }
@@ -81,13 +74,38 @@ export function createDatabase(driver) {
   }
 
   async function closeConnection() {
-    await connection?.closeAsync();
+    const closingConnection = connection;
     connection = null;
+    await closingConnection?.closeAsync();
+  }
+
+  async function rollBack() {
+    try {
+      // SQLite rolls back by itself on a full disk, and a second ROLLBACK would fail.
+      if (await connection.isInTransactionAsync()) {
+        await connection.execAsync('ROLLBACK');
+      }
+    } catch {
+      // Later writes would join the open transaction and be lost with it. Closing ends it.
+      await closeConnection();
+      connection = await openMigratedConnection(driver);
+    }
+  }
+
+  function runTransaction(task) {
+    return withConnection(async () => {
+      try {
+        return await runInTransaction(connection, task);
+      } catch (error) {
+        await rollBack();
+        throw error;
+      }
+    });
   }
 
   return {
     ...createExecutor(withConnection),
-    runTransaction: task => withConnection(() => runInTransaction(connection, task)),
+    runTransaction,
     open: () =>
       enqueue(async () => {
         connection ??= await openMigratedConnection(driver);

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { interceptStorageCalls } from '../../tests/support/interceptStorageCalls';
 import { buildCustomer, insertRecords } from '../../tests/support/records';
 import {
   createDataDirectory,
@@ -36,6 +37,27 @@ test('keeps a concurrent write out of a transaction that rolls back', async () =
   ]);
 
   expect(await getProfile(database)).toMatchObject({ theme: 'light', font: 'serif' });
+});
+
+test('commits later writes after a failed ROLLBACK', async () => {
+  const dataDirectory = createDataDirectory();
+  const services = createUnopenedTestServices(dataDirectory);
+  const { database } = await interceptStorageCalls(services, dataDirectory, (_, sql) => {
+    if (sql === 'ROLLBACK') {
+      throw new Error('Injected ROLLBACK failure');
+    }
+  });
+  const failedTransaction = database.runTransaction(async transaction => {
+    await updateProfile(transaction, { theme: 'dark' });
+    throw new Error('Injected failure');
+  });
+  await expect(failedTransaction).rejects.toThrow('Injected failure');
+
+  await updateProfile(database, { font: 'serif' });
+
+  await database.close();
+  await services.database.open();
+  expect(await getProfile(services.database)).toMatchObject({ theme: 'light', font: 'serif' });
 });
 
 test('reports a full disk, not the failed rollback after it', async () => {

@@ -10,7 +10,7 @@ import { readDirectoryAsync } from 'expo-file-system/legacy';
  * @property {string} cacheDirectoryUri The system may empty it while the app is closed.
  * @property {(directoryUri: string, name: string) => string} joinPath `name` is one path segment.
  * @property {(uri: string) => void} createDirectory Creates missing parents; idempotent.
- * @property {(uri: string) => string[]} listNames Empty for a missing directory.
+ * @property {(uri: string) => Promise<string[]>} listNames Empty for a missing directory.
  * @property {(uri: string) => {byteSize: number, modifiedAtMs: number} | null} getFileInfo Null
  *   for a missing file.
  * @property {(uri: string) => string} getMd5 Lowercase hexadecimal.
@@ -101,10 +101,8 @@ export function createFiles() {
     cacheDirectoryUri: Paths.cache.uri,
     joinPath,
     createDirectory: uri => new Directory(uri).create({ intermediates: true, idempotent: true }),
-    // info() is one native call, whereas list() constructs a native object for each entry.
-    listNames: uri => new Directory(uri).info().files ?? [],
     // Directory.list() and info() block the JavaScript thread while they visit every file.
-    listNamesAsync: async uri => (new Directory(uri).exists ? readDirectoryAsync(uri) : []),
+    listNames: async uri => (new Directory(uri).exists ? readDirectoryAsync(uri) : []),
     getFileInfo,
     getMd5,
     getAvailableByteCount: () => Paths.availableDiskSpace,

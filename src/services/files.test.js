@@ -4,6 +4,8 @@ import { createNodeFiles } from '../../dev/node/nodeFiles';
 import { createDataDirectory } from '../../tests/support/testServices';
 import { createFiles } from './files';
 
+jest.mock('expo-file-system/legacy', () => require('../../tests/support/legacyFileSystem'));
+
 // The phone adapter runs on the in-memory native module that expo-file-system ships for Jest.
 describe.each([
   ['phone adapter', createFiles],
@@ -21,14 +23,14 @@ describe.each([
     files.writeFile(getUri('a'), Uint8Array.of(1, 2, 3));
   });
 
-  test('createDirectory keeps the contents of an existing directory', () => {
+  test('createDirectory keeps the contents of an existing directory', async () => {
     files.createDirectory(directoryUri);
 
-    expect(files.listNames(directoryUri)).toEqual(['a']);
+    expect(await files.listNames(directoryUri)).toEqual(['a']);
   });
 
-  test('listNames is empty for a missing directory', () => {
-    expect(files.listNames(getUri('missing'))).toEqual([]);
+  test('listNames is empty for a missing directory', async () => {
+    expect(await files.listNames(getUri('missing'))).toEqual([]);
   });
 
   test('getFileInfo returns the size and the modification time', () => {
@@ -77,7 +79,7 @@ describe.each([
     await files[methodName](getUri('a'), getUri('b'));
 
     expect(await readBytes('b')).toEqual([1, 2, 3]);
-    expect(files.listNames(directoryUri).sort()).toEqual(expectedNames);
+    expect((await files.listNames(directoryUri)).sort()).toEqual(expectedNames);
   });
 
   test('a reader seeks, and stops at the end of the file', () => {

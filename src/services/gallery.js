@@ -13,11 +13,11 @@ import { launchImageLibrary } from 'react-native-image-picker';
 
 const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
 
-function listAndroidCopyUris(files) {
-  return files
-    .listNames(files.cacheDirectoryUri)
-    .filter(name => name.startsWith(ANDROID_COPY_PREFIX))
-    .map(name => files.joinPath(files.cacheDirectoryUri, name));
+async function deleteAndroidCopies(files) {
+  const names = await files.listNames(files.cacheDirectoryUri);
+  for (const name of names.filter(fileName => fileName.startsWith(ANDROID_COPY_PREFIX))) {
+    files.deleteFile(files.joinPath(files.cacheDirectoryUri, name));
+  }
 }
 
 async function launchPicker(options) {
@@ -46,7 +46,7 @@ export function createGallery(files) {
       // the first pick of a launch, no copy is in use.
       if (isFirstPick) {
         isFirstPick = false;
-        listAndroidCopyUris(files).forEach(uri => files.deleteFile(uri));
+        await deleteAndroidCopies(files);
       }
       return launchPicker({ selectionLimit: limit, includeExtra: true });
     },

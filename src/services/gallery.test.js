@@ -3,6 +3,8 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import { createFiles } from './files';
 import { createGallery } from './gallery';
 
+jest.mock('expo-file-system/legacy', () => require('../../tests/support/legacyFileSystem'));
+
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 
 const files = createFiles();

@@ -1,6 +1,8 @@
 import { createFiles } from './files';
 import { createSqliteDriver } from './sqliteDriver';
 
+jest.mock('expo-file-system/legacy', () => require('../../tests/support/legacyFileSystem'));
+
 jest.mock('expo-sqlite', () => ({ defaultDatabaseDirectory: '/mock/document/SQLite' }));
 
 const DIRECTORY_URI = 'file:///mock/document/SQLite';
@@ -19,5 +21,5 @@ test.each([
 
   await createSqliteDriver(files).renameFiles('.old');
 
-  expect(files.listNames(DIRECTORY_URI).sort()).toEqual(expectedNames);
+  expect((await files.listNames(DIRECTORY_URI)).sort()).toEqual(expectedNames);
 });

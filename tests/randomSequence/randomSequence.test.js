@@ -39,7 +39,9 @@ async function expectNoOrphanFiles({ services }, { photos, drafts }) {
     ({ fileName }) => fileName,
   );
   expect(await listPhotoFileNames(services)).toEqual(fileNames.sort());
-  expect(services.files.listNames(services.files.documentDirectoryUri).length).toBeLessThan(2);
+  expect((await services.files.listNames(services.files.documentDirectoryUri)).length).toBeLessThan(
+    2,
+  );
 }
 
 async function expectSyncedCalendar({ services }) {

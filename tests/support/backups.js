@@ -33,9 +33,10 @@ export async function createServicesWithCustomers(firstNames, dataDirectory) {
 export async function readUserData(services) {
   const { database, files } = services;
   const directoryUri = await getPhotoDirectoryUri(services);
-  const photoFiles = files
-    .listNames(directoryUri)
-    .map(name => [name, fs.readFileSync(files.joinPath(directoryUri, name), 'hex')]);
+  const photoFiles = (await files.listNames(directoryUri)).map(name => [
+    name,
+    fs.readFileSync(files.joinPath(directoryUri, name), 'hex'),
+  ]);
   return { ...(await listBackupRecords(database)), photoFiles: Object.fromEntries(photoFiles) };
 }
 

@@ -4,7 +4,7 @@ import { createPhoto } from './records';
 
 /** Returns the sorted names of the files in the current photo directory. */
 export async function listPhotoFileNames(services) {
-  return services.files.listNames(await getPhotoDirectoryUri(services)).sort();
+  return (await services.files.listNames(await getPhotoDirectoryUri(services))).sort();
 }
 
 /** Stores the draft of a new note for `customer` with one added photo, and returns that photo. */

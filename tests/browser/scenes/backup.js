@@ -57,7 +57,9 @@ export const scenes = [
     await helpers.services.evaluate(async ({ database, files }) => {
       const { name } = await database.getFirst('SELECT name FROM photoDirectory');
       const directoryUri = files.joinPath(files.documentDirectoryUri, name);
-      const uris = files.listNames(directoryUri).map(name => files.joinPath(directoryUri, name));
+      const uris = (await files.listNames(directoryUri)).map(name =>
+        files.joinPath(directoryUri, name),
+      );
       files.deleteFile(uris[0]);
       files.writeFile(uris[1], 'damaged');
     });

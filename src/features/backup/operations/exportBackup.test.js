@@ -27,7 +27,7 @@ function replaceWithDirectory(uri) {
 
 async function expectNoBackup(services) {
   const { files, shareSheet, keepAwake } = services;
-  expect(files.listNames(path.join(files.cacheDirectoryUri, 'shared', 'backup'))).toEqual([]);
+  expect(await files.listNames(path.join(files.cacheDirectoryUri, 'shared', 'backup'))).toEqual([]);
   expect(shareSheet.sharedFiles).toEqual([]);
   expect(keepAwake.isActive).toBe(false);
   expect((await loadBackupStatus(services)).lastBackupAt).toBeNull();

@@ -3,16 +3,25 @@ import {
   insertStagingPhotoDirectory,
   listUnusedPhotoDirectoryNames,
 } from '../../../database/repositories/photoDirectoryRepository';
-import { createSerialQueue } from '../../../utils/async';
+import { createSerialQueue, createYielder } from '../../../utils/async';
 
 // A clean-up waits here for a running restore, whose staging directory it would otherwise delete.
 const enqueue = createSerialQueue();
 
+// deleteDirectory alone would block the screen for seconds at 30,000 photos.
+async function deletePhotoDirectory(files, directoryUri) {
+  const yieldIfDue = createYielder();
+  for (const fileName of await files.listNames(directoryUri)) {
+    files.deleteFile(files.joinPath(directoryUri, fileName));
+    await yieldIfDue();
+  }
+  files.deleteDirectory(directoryUri);
+}
+
 async function deleteUnusedDirectories({ database, files }) {
   try {
-    // BEGIN fails after a failed ROLLBACK, where a plain read would return an uncommitted switch.
-    for (const name of await database.runTransaction(listUnusedPhotoDirectoryNames)) {
-      files.deleteDirectory(files.joinPath(files.documentDirectoryUri, name));
+    for (const name of await listUnusedPhotoDirectoryNames(database)) {
+      await deletePhotoDirectory(files, files.joinPath(files.documentDirectoryUri, name));
       await deletePhotoDirectoryRow(database, name);
     }
   } catch {

@@ -111,11 +111,11 @@ describe('from a file', () => {
   test('deletes the picked copy on leaving', async () => {
     const { files } = await chooseFile(readImportFixture('outlook-web-bom.csv'));
     await screen.findByText('José Muñoz');
-    expect(files.listNames(files.cacheDirectoryUri)).toHaveLength(1);
+    expect(await files.listNames(files.cacheDirectoryUri)).toHaveLength(1);
 
     await press('Back');
 
-    await waitFor(() => expect(files.listNames(files.cacheDirectoryUri)).toEqual([]));
+    await waitFor(async () => expect(await files.listNames(files.cacheDirectoryUri)).toEqual([]));
   });
 });
 

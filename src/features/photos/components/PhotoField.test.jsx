@@ -46,7 +46,7 @@ test('compresses to 1600 px at quality 0.7 and leaves no temporary file', async 
     maxLongEdge: 1600,
     quality: 0.7,
   });
-  expect(services.files.listNames(services.files.cacheDirectoryUri)).toEqual([]);
+  expect(await services.files.listNames(services.files.cacheDirectoryUri)).toEqual([]);
 });
 
 test('keeps the first 20 of a larger selection and says so', async () => {

@@ -46,7 +46,7 @@ export async function deletePhotoFiles(services, fileNames) {
 export function deleteOrphanPhotoFiles(services, launchTimeMs) {
   const { files } = services;
   return deleteUnreferencedFiles(services, {
-    listFileNames: directoryUri => files.listNamesAsync(directoryUri),
+    listFileNames: directoryUri => files.listNames(directoryUri),
     isDeletable: uri => files.getFileInfo(uri)?.modifiedAtMs < launchTimeMs,
   });
 }

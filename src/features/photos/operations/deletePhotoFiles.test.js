@@ -54,7 +54,7 @@ test('keeps the files of another photo directory', async () => {
 
   await deleteOrphanPhotoFiles(services, Date.now() + MINUTE_MS);
 
-  expect(files.listNames(directoryUri)).toEqual(['a.jpg']);
+  expect(await files.listNames(directoryUri)).toEqual(['a.jpg']);
 });
 
 test('deletes nothing when the references cannot be read', async () => {

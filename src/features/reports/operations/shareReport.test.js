@@ -115,7 +115,7 @@ test('leaves only the shared file in the cache', async () => {
 
   await share();
 
-  expect(services.files.listNames(services.files.cacheDirectoryUri)).toEqual(['shared']);
+  expect(await services.files.listNames(services.files.cacheDirectoryUri)).toEqual(['shared']);
 });
 
 test('omits and counts a photo whose file is missing', async () => {
