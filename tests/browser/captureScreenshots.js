@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { captureScene } from './support/captureScene.js';
@@ -10,7 +11,11 @@ import { VARIANTS } from './support/variants.js';
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 
 const { values: options, positionals: filters } = parseArgs({
-  options: { variant: { type: 'string' }, 'skip-build': { type: 'boolean' } },
+  options: {
+    variant: { type: 'string' },
+    'skip-build': { type: 'boolean' },
+    production: { type: 'boolean' },
+  },
   allowPositionals: true,
 });
 
@@ -59,14 +64,17 @@ if (groups.length === 0) {
   throw new Error(`No scene matches filters ${filters}`);
 }
 
+const mode = options.production ? 'production' : 'development';
 if (!options['skip-build']) {
-  buildPreview('development');
+  buildPreview(mode);
 }
-const session = await startBrowser();
+const session = await startBrowser(mode);
 const pendingCaptures = groups.flatMap(group => variantNames.map(name => [group, name]));
 async function runWorker() {
   while (pendingCaptures.length > 0) {
     await captureGroup(session, ...pendingCaptures.shift());
   }
 }
-await Promise.all([runWorker(), runWorker()]).finally(session.close);
+await Promise.all(Array.from({ length: os.availableParallelism() }, runWorker)).finally(
+  session.close,
+);

@@ -3,7 +3,7 @@
 export const LITERAL_MARKER = "'";
 
 /** Google Contacts joins several values in one cell with this. */
-export const VALUE_SEPARATOR = ':::';
+const VALUE_SEPARATOR = ':::';
 
 const FORMULA_START_PATTERN = /^['=+\-@＝＋－＠]/;
 const NUMERIC_PATTERN = /^[\d(][\d\s().,/:e+-]*$/i;

@@ -10,9 +10,11 @@ import {
 } from '../../../database/repositories/squareCustomerRepository';
 import { splitIntoChunks } from '../../../utils/arrays';
 import { createYielder } from '../../../utils/async';
+import { mapWithProgress } from '../../../utils/tasks';
 import { buildSquareCustomerRow } from '../utils/squareRows';
 
 const CONCURRENT_LOOKUP_COUNT = 4;
+const ROWS_PER_WRITE = 250;
 
 /** Asks Square for the current id of each of `unlistedIds`, and records the merges among them. */
 export async function resolveMerges({ client, commit }, unlistedIds) {
@@ -67,7 +69,9 @@ export async function syncCustomers(context) {
   );
   await commit(async transaction => {
     await deleteSquareCustomerRows(transaction, removedIds);
-    await upsertSquareCustomerRows(transaction, changedRows);
+    await mapWithProgress(splitIntoChunks(changedRows, ROWS_PER_WRITE), rows =>
+      upsertSquareCustomerRows(transaction, rows),
+    );
     await updateSquareConnection(transaction, { lastCustomerSyncAt });
   });
 }
