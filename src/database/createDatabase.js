@@ -1,6 +1,8 @@
 import { createSerialQueue } from '../utils/async';
 import { migrateDatabase } from './migrations';
 
+// SQLite's default of 2 MB holds neither the search nor the match indexes of 10,000 customers.
+const PAGE_CACHE_KIB = 16_000;
 // Without a limit the WAL file keeps the size of the largest transaction, such as a restore.
 const MAX_IDLE_WAL_BYTE_SIZE = 8 * 1024 * 1024;
 
@@ -36,7 +38,9 @@ async function runInTransaction(connection, task) {
 async function openMigratedConnection(driver) {
   const connection = await driver.openConnection();
   try {
-    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL');
+    await connection.execAsync(
+      `PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA cache_size = -${PAGE_CACHE_KIB}`,
+    );
     const { user_version: currentVersion } = await connection.getFirstAsync(
       'PRAGMA user_version',
       [],

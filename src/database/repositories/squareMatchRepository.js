@@ -40,16 +40,20 @@ const PROFILES_BY_LIST_NAME = {
 // A profile with the phone or email of a linked customer is probably a duplicate in Square.
 const IS_IMPORTABLE = `NOT EXISTS (SELECT 1 FROM ${SAME_CONTACT_CUSTOMERS})`;
 
-// Each undecided profile with its first candidate, whose columns are NULL when there is none.
-const PROFILES_WITH_CANDIDATE = `squareCustomer AS profile
-  LEFT JOIN customer AS candidate
-    ON candidate.rowid = (SELECT first.rowid FROM ${buildCandidates('first')} LIMIT 1)
-  WHERE ${buildIsUndecided('profile')}`;
-
-// The profile fits one customer only, and that customer one profile only.
-const IS_UNAMBIGUOUS = `candidate.rowid IS NOT NULL
-  AND NOT EXISTS (SELECT 1 FROM ${buildCandidates('second')} AND second.rowid != candidate.rowid)
-  AND NOT ${HAS_OTHER_PROFILE}`;
+// `pair` holds each undecided profile with each customer that has the same phone or email. A pair
+// is unambiguous when the profile fits one unlinked customer only, and that customer one profile.
+const WITH_PAIRS = `WITH
+  pair AS MATERIALIZED (
+    SELECT profile.rowid AS profileRowId, customer.rowid AS customerRowId,
+      customer.squareCustomerId IS NULL AS isCandidate
+    FROM squareCustomer AS profile CROSS JOIN customer ON ${buildSameContact('customer', 'profile')}
+    WHERE ${buildIsUndecided('profile')}
+  ),
+  unambiguousPair AS MATERIALIZED (
+    SELECT profileRowId, customerRowId FROM pair WHERE isCandidate GROUP BY profileRowId
+    HAVING count(*) = 1
+      AND customerRowId IN (SELECT customerRowId FROM pair GROUP BY 1 HAVING count(*) = 1)
+  )`;
 
 export async function countSquareMatches(database) {
   const row = await database.getFirst(
@@ -59,17 +63,17 @@ export async function countSquareMatches(database) {
 }
 
 /** Returns the size of each list, and how many rows "Confirm all" and "Import all" would take. */
-export function getSquareListCounts(database) {
-  return database.getFirst(
-    `SELECT
-       count(candidate.rowid) AS matches,
-       count(*) - count(candidate.rowid) AS unmatched,
-       count(*) FILTER (WHERE ${IS_UNAMBIGUOUS}) AS unambiguous,
-       count(*) FILTER (WHERE candidate.rowid IS NULL AND ${IS_IMPORTABLE}) AS importable,
+export async function getSquareListCounts(database) {
+  const { undecided, paired, ...counts } = await database.getFirst(
+    `${WITH_PAIRS} SELECT
+       (SELECT count(*) FROM squareCustomer AS profile WHERE ${buildIsUndecided('profile')}) AS undecided,
+       (SELECT count(DISTINCT profileRowId) FROM pair) AS paired,
+       (SELECT count(DISTINCT profileRowId) FROM pair WHERE isCandidate) AS matches,
+       (SELECT count(*) FROM unambiguousPair) AS unambiguous,
        (SELECT count(*) FROM ${PROFILES_BY_LIST_NAME.skipped}) AS skipped,
-       (SELECT count(*) FROM customer WHERE squareCustomerId IS NOT NULL) AS linked
-     FROM ${PROFILES_WITH_CANDIDATE}`,
+       (SELECT count(*) FROM customer WHERE squareCustomerId IS NOT NULL) AS linked`,
   );
+  return { ...counts, unmatched: undecided - counts.matches, importable: undecided - paired };
 }
 
 /**
@@ -113,12 +117,10 @@ export function listLinkedCustomerPage(database, pageIndex) {
 /** Links every unambiguous pair in one statement, and returns how many there were. */
 export async function linkUnambiguousPairs(database) {
   const { changes } = await database.run(
-    `WITH pair AS MATERIALIZED (
-       SELECT candidate.id AS customerId, profile.id AS profileId
-       FROM ${PROFILES_WITH_CANDIDATE} AND ${IS_UNAMBIGUOUS}
-     )
-     UPDATE customer SET squareCustomerId = pair.profileId FROM pair
-     WHERE customer.id = pair.customerId`,
+    `${WITH_PAIRS}
+     UPDATE customer SET squareCustomerId = profile.id
+     FROM unambiguousPair JOIN squareCustomer AS profile ON profile.rowid = profileRowId
+     WHERE customer.rowid = customerRowId`,
   );
   return changes;
 }
