@@ -79,11 +79,7 @@ export const scenes = [
   defineScene('confirm', 'Restore backup?', pickArchive),
   defineScene('restore-progress', 'Saving your records', async helpers => {
     await helpers.services.evaluate(({ database }) => {
-      const { runTransaction } = database;
-      let transactionCount = 0;
-      // The first transaction is the clean-up, and the second is the commit.
-      database.runTransaction = task =>
-        ++transactionCount > 1 ? new Promise(() => {}) : runTransaction(task);
+      database.runTransaction = () => new Promise(() => {});
     });
     await startRestore(helpers);
   }),

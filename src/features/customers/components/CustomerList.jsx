@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../../components/ChipRow';
 import { ErrorNotice } from '../../../components/ErrorNotice';
-import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../../components/FloatingButton';
 import { PagedList } from '../../../components/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { CARD_GAP } from '../../../theme/metrics';
@@ -57,6 +59,7 @@ function renderItem({ item }) {
 
 /** The customers that match `query`, followed by the service notes that match it. */
 export const CustomerList = memo(function CustomerList({ query }) {
+  const navigation = useNavigation();
   const listRef = useRef(null);
   const [sortKey, setSortKey] = useState('name');
   const customerQuery = useListCustomersInfiniteQuery({ query, sortKey });
@@ -89,24 +92,34 @@ export const CustomerList = memo(function CustomerList({ query }) {
   );
 
   return (
-    <PagedList
-      ref={listRef}
-      query={customerQuery}
-      data={buildListItems(customers, customerQuery.hasNextPage ? [] : notes, { query, sortKey })}
-      renderItem={renderItem}
-      getItemType={getItemType}
-      onEndReached={loadNextPage}
-      ListHeaderComponent={header}
-      ListFooterComponent={
-        <ErrorNotice
-          error={noteQuery.error}
-          action={{ label: 'Search jobs again', onPress: noteQuery.refetch }}
-          style={styles.error}
+    <>
+      {' '}
+      <PagedList
+        ref={listRef}
+        query={customerQuery}
+        data={buildListItems(customers, customerQuery.hasNextPage ? [] : notes, { query, sortKey })}
+        renderItem={renderItem}
+        getItemType={getItemType}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <ErrorNotice
+            error={noteQuery.error}
+            action={{ label: 'Search jobs again', onPress: noteQuery.refetch }}
+            style={styles.error}
+          />
+        }
+        emptyState={query ? <NoMatchesState query={query} /> : null}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+      />
+      {!query && !customerQuery.isError && (
+        <FloatingButton
+          icon={Plus}
+          label="Add customer"
+          onPress={() => navigation.navigate('CustomerForm')}
         />
-      }
-      emptyState={query ? <NoMatchesState query={query} /> : null}
-      bottomPadding={FLOATING_BUTTON_CLEARANCE}
-    />
+      )}
+    </>
   );
 });
 

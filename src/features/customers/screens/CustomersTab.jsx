@@ -1,8 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FloatingButton } from '../../../components/FloatingButton';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { TabHeader } from '../../../components/TabHeader';
@@ -14,7 +11,6 @@ import { CustomerList } from '../components/CustomerList';
 import { NoCustomersState } from '../components/NoCustomersState';
 
 export function CustomersTab() {
-  const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
   const { formatCount } = useFormatters();
   const { data: customerCount } = useCountCustomersQuery();
@@ -42,13 +38,6 @@ export function CustomersTab() {
         />
       </View>
       <CustomerList query={query} />
-      {!query && (
-        <FloatingButton
-          icon={Plus}
-          label="Add customer"
-          onPress={() => navigation.navigate('CustomerForm')}
-        />
-      )}
     </Screen>
   );
 }
