@@ -93,7 +93,6 @@ export const CustomerList = memo(function CustomerList({ query }) {
 
   return (
     <>
-      {' '}
       <PagedList
         ref={listRef}
         query={customerQuery}
