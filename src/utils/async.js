@@ -19,10 +19,10 @@ const TIME_SLICE_MS = 32;
  * Returns `yieldIfDue()` for a long loop to await. It waits for a timer once per time slice, so
  * that the screen can update. setImmediate is a microtask on Hermes and would not.
  */
-export function createYielder() {
+export function createYielder(timeSliceMs = TIME_SLICE_MS) {
   let sliceStartMs = performance.now();
   return async function yieldIfDue() {
-    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+    if (performance.now() - sliceStartMs >= timeSliceMs) {
       await sleep(0);
       sliceStartMs = performance.now();
     }

@@ -10,11 +10,12 @@ import {
 } from '../../../database/repositories/squareCustomerRepository';
 import { splitIntoChunks } from '../../../utils/arrays';
 import { createYielder } from '../../../utils/async';
-import { mapWithProgress } from '../../../utils/tasks';
 import { buildSquareCustomerRow } from '../utils/squareRows';
 
 const CONCURRENT_LOOKUP_COUNT = 4;
 const ROWS_PER_WRITE = 250;
+// Half a frame, because the sync runs while the user works on other screens.
+const TIME_SLICE_MS = 8;
 
 /** Asks Square for the current id of each of `unlistedIds`, and records the merges among them. */
 export async function resolveMerges({ client, commit }, unlistedIds) {
@@ -36,7 +37,7 @@ export async function resolveMerges({ client, commit }, unlistedIds) {
 /** Building a row parses the phone, which is slow, so unchanged profiles get no row. */
 async function fetchCustomerChanges({ client, database, regionCode }) {
   const cachedVersions = await getSquareCustomerVersions(database);
-  const yieldIfDue = createYielder();
+  const yieldIfDue = createYielder(TIME_SLICE_MS);
   const listedIds = new Set();
   const changedRows = [];
   await client.listCustomers(async profiles => {
@@ -69,9 +70,11 @@ export async function syncCustomers(context) {
   );
   await commit(async transaction => {
     await deleteSquareCustomerRows(transaction, removedIds);
-    await mapWithProgress(splitIntoChunks(changedRows, ROWS_PER_WRITE), rows =>
-      upsertSquareCustomerRows(transaction, rows),
-    );
+    const yieldIfDue = createYielder(TIME_SLICE_MS);
+    for (const rows of splitIntoChunks(changedRows, ROWS_PER_WRITE)) {
+      await upsertSquareCustomerRows(transaction, rows);
+      await yieldIfDue();
+    }
     await updateSquareConnection(transaction, { lastCustomerSyncAt });
   });
 }
